@@ -1,0 +1,6 @@
+export * from './challenge-id';
+export * from './challenges';
+export * from './errors';
+export * from './identity';
+export * from './rankings';
+export * from './runs';
