@@ -1,9 +1,11 @@
 export { createArray, getElement, getLastElement } from './arrays';
 export type { Point } from './coordinates';
 export * from './daily';
+export * from './density-curve';
 export * from './distribution';
 export { createReleaseEvent, createStimulusEvent, createTapEvent } from './events';
 export * from './limits';
+export * from './path-grid';
 export * from './replay';
 export { createBoard, type Trial } from './rules';
 export { getTappedSide } from './rules/filter';

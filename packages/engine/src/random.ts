@@ -3,7 +3,7 @@ export type RandomState = [number, number, number, number];
 /** Returns the next unsigned 32-bit integer of a sequence. */
 export type RandomSource = () => number;
 
-const UINT32_RANGE = 0x1_0000_0000;
+export const UINT32_RANGE = 0x1_0000_0000;
 
 /** The fractional bits of the square roots of 2, 3, 5 and 7; any distinct values would serve. */
 const INITIAL_HASH_STATE: RandomState = [0x6a09e667, 0xbb67ae85, 0x3c6ef372, 0xa54ff53a];

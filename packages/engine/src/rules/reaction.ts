@@ -12,7 +12,7 @@ const MIN_DELAY_MS = 1500;
 const MAX_DELAY_MS = 4000;
 const RESPONSE_WINDOW_MS = 2000;
 const FEEDBACK_DURATION_MS = 1000;
-const GREEN_STEP_INDEX = 1;
+export const GREEN_STEP_INDEX = 1;
 const DELAYS_PER_TRIAL = MAX_RESTART_COUNT + 1;
 
 export interface ReactionTrial extends BaseTrial {
