@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../theme/tokens';
+import { Text } from './text';
+
+export function SectionLabel({ children }: { children: string }): ReactElement {
+  return (
+    <Text role="heading" variant="caption" isMuted style={styles.label}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { marginTop: SPACING.tiny, paddingHorizontal: SPACING.tiny },
+});

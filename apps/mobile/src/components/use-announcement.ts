@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Announces `message` to screen readers each time it changes to a non-null value. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message !== null) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+}
