@@ -9,6 +9,7 @@ import {
 import {
   ALLOWED_PHRASE_PATTERN,
   ALLOWED_WORDS,
+  PHRASE_TERMS,
   PREFIX_PATTERN,
   SUBSTRING_TERMS,
   SUFFIX_PATTERN,
@@ -40,9 +41,9 @@ function splitWords(text: string): string[] {
   return joinedText.toLowerCase().split(' ');
 }
 
-/** `word` without the digits around it. Digits inside it may stand for letters. */
-function trimDigits(word: string): string {
-  return word.replace(/^\d+|\d+$/g, '');
+/** Digits around a word may be decoration or may stand for letters, so each reading is a candidate. */
+function getDigitVariants(word: string): string[] {
+  return [word, word.replace(/\d+$/, ''), word.replace(/^\d+|\d+$/g, '')];
 }
 
 function getStems(word: string): string[] {
@@ -51,23 +52,23 @@ function getStems(word: string): string[] {
   return stems.filter((stem) => stem !== word);
 }
 
+/** A number is never refused, although 455 reads as a term with letters for its digits. */
+function isRefusable(word: string): boolean {
+  return /\D/.test(word) && !ALLOWED_WORDS.includes(word);
+}
+
 /** Detects English profanity and hate terms, also with accents, look-alike letters, digits for letters or repeats. */
 export function containsProfanity(displayName: string): boolean {
   const text = displayName.normalize('NFD').replace(/\p{M}/gu, '').replace(ALLOWED_PHRASE_PATTERN, '');
   const separatedWords = splitWords(text);
   const camelCaseWords = splitWords(text.replace(/([a-z\d])([A-Z][a-z])/g, '$1 $2'));
-  const words = [...separatedWords, ...camelCaseWords]
-    .filter((word) => trimDigits(word) !== '')
-    .flatMap((word) => [word, trimDigits(word)]);
-  const compound = trimDigits(separatedWords.join(''));
-
-  const substringMatcher = createMatcher(SUBSTRING_TERMS.map(parseRawPattern));
-  const wholeWordMatcher = createWholeWordMatcher();
-  const refusableWords = words.filter((word) => !ALLOWED_WORDS.includes(trimDigits(word)));
-  const stems = [...refusableWords, ...(ALLOWED_WORDS.includes(compound) ? [] : [compound])].flatMap(getStems);
+  const words = [...separatedWords, ...camelCaseWords].flatMap(getDigitVariants).filter(isRefusable);
+  // The joined words are not matched as a whole word, which would refuse a name such as Ana L.
+  const compounds = getDigitVariants(separatedWords.join('')).filter(isRefusable);
+  const stems = [...words, ...compounds].flatMap(getStems);
   return (
-    [...SUBSTRING_TERMS, ...WORD_TERMS].includes(compound) ||
-    substringMatcher.hasMatch(words.join(' ')) ||
-    wholeWordMatcher.hasMatch([...refusableWords, ...stems].join(' '))
+    [...words, ...compounds].some((word) => PHRASE_TERMS.includes(word)) ||
+    createMatcher(SUBSTRING_TERMS.map(parseRawPattern)).hasMatch(words.join(' ')) ||
+    createWholeWordMatcher().hasMatch([...words, ...stems].join(' '))
   );
 }

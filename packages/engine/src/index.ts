@@ -4,6 +4,7 @@ export * from './daily';
 export * from './density-curve';
 export * from './distribution';
 export { createReleaseEvent, createStimulusEvent, createTapEvent } from './events';
+export * from './levels';
 export * from './limits';
 export * from './path-grid';
 export * from './replay';

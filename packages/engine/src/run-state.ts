@@ -76,12 +76,15 @@ function updateTrial<Test extends TestId>(state: RunState<Test>, trial: Trial<Te
 
 function applyTap<Test extends TestId>(state: RunState<Test>, tap: InputEvent): RunState<Test> {
   const trial = state.currentTrial;
+  const isBetweenTrials = trial.stepTimesMs.length === 0;
+  if (isBetweenTrials) {
+    return state;
+  }
   const expectedCell = getTapCell(trial, tap);
   if (tap.cell !== expectedCell) {
     return invalidateRun(state, `cell must be ${String(expectedCell)} at t=${tap.t}, received ${String(tap.cell)}`);
   }
-  const isBetweenTrials = trial.stepTimesMs.length === 0;
-  return isBetweenTrials ? state : updateTrial(state, RULES_BY_TEST[state.test].applyTap(trial, tap));
+  return updateTrial(state, RULES_BY_TEST[state.test].applyTap(trial, tap));
 }
 
 function applyStimulus<Test extends TestId>(state: RunState<Test>, event: InputEvent): RunState<Test> {
@@ -94,11 +97,11 @@ function applyStimulus<Test extends TestId>(state: RunState<Test>, event: InputE
   const isEarly = event.t < dueMs - SCHEDULE_TOLERANCE_MS;
   // The gap before a trial has no upper bound, because a delay there only costs the player time.
   const isLate = stepIndex > 0 && event.t > dueMs + SCHEDULE_TOLERANCE_MS;
-  if (isEarly && cancelledSteps[0] !== undefined && getStepEventType(cancelledSteps[0]) === event.type) {
-    return { ...state, cancelledSteps: cancelledSteps.slice(1) };
-  }
   const expectedType = getStepEventType(getElement(currentTrial.steps, stepIndex));
   if (isEarly || isLate || event.type !== expectedType) {
+    if (cancelledSteps[0] !== undefined && getStepEventType(cancelledSteps[0]) === event.type) {
+      return { ...state, cancelledSteps: cancelledSteps.slice(1) };
+    }
     return invalidateRun(state, `expected ${expectedType} at t=${dueMs}, received ${event.type} at t=${event.t}`);
   }
   const trial = { ...currentTrial, stepTimesMs: [...currentTrial.stepTimesMs, event.t] };

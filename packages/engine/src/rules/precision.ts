@@ -12,6 +12,7 @@ const FEEDBACK_DURATION_MS = 1200;
 /** The dot's centre lies within 10–90% of the field, in units of 1 / `COORDINATE_SCALE`. */
 const MIN_COORDINATE = 1000;
 const MAX_COORDINATE = 9000;
+const DISTANCE_UNITS_PER_PERCENT = COORDINATE_SCALE / 100;
 
 export interface PrecisionTrial extends BaseTrial {
   kind: 'precision';
@@ -19,6 +20,13 @@ export interface PrecisionTrial extends BaseTrial {
   target: Point;
   /** `errorPercent` is the unrounded distance from `target`, as a percentage of the field's width. */
   response: (Point & { errorPercent: number }) | null;
+}
+
+/** In hundredths of a percent. Integer offsets keep floating-point residue from crossing a rounding boundary. */
+function getDistance(point: Point, target: Point): number {
+  const offsetX = Math.round((point.x - target.x) * COORDINATE_SCALE);
+  const offsetY = Math.round((point.y - target.y) * COORDINATE_SCALE);
+  return Math.sqrt(offsetX * offsetX + offsetY * offsetY);
 }
 
 /** `positions` holds the `[x, y]` of each trial's dot, in ten-thousandths of the field's width. */
@@ -50,10 +58,7 @@ export const precisionRules: TestRules<PrecisionTrial> = {
     if (!hasPresentedAllSteps(trial)) {
       return trial;
     }
-    // Integer offsets keep floating-point residue from moving an error across a rounding boundary.
-    const offsetX = Math.round((x - trial.target.x) * COORDINATE_SCALE);
-    const offsetY = Math.round((y - trial.target.y) * COORDINATE_SCALE);
-    const errorPercent = (Math.sqrt(offsetX * offsetX + offsetY * offsetY) * 100) / COORDINATE_SCALE;
+    const errorPercent = getDistance({ x, y }, trial.target) / DISTANCE_UNITS_PER_PERCENT;
     return { ...trial, endedAtMs: t, response: { x, y, errorPercent } };
   },
 
@@ -61,7 +66,9 @@ export const precisionRules: TestRules<PrecisionTrial> = {
     if (completedTrials.length < PRECISION_TRIAL_COUNT) {
       return null;
     }
-    const errorsPercent = completedTrials.flatMap((trial) => trial.response?.errorPercent ?? []);
-    return { status: 'scored', score: Math.round(mean(errorsPercent) * 100) / 100 };
+    const distances = completedTrials.flatMap(({ response, target }) =>
+      response === null ? [] : getDistance(response, target),
+    );
+    return { status: 'scored', score: Math.round(mean(distances)) / DISTANCE_UNITS_PER_PERCENT };
   },
 };
