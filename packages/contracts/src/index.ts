@@ -5,3 +5,4 @@ export * from './errors';
 export * from './identity';
 export * from './rankings';
 export * from './runs';
+export * from './test-names';
