@@ -12,7 +12,7 @@ export { createBoard, type Trial } from './rules';
 export { getTappedSide } from './rules/filter';
 export { summarizeFilterTrials, type FilterSummary } from './rules/filter-score';
 export { FILTER_TRIAL_COUNT, type FilterTrial, type Side } from './rules/filter-trial';
-export type { CueColor, GridTrial } from './rules/grid-recall';
+export { getCellCenter, type CueColor, type GridTrial } from './rules/grid-recall';
 export { getRemainingLifeCount, LIFE_COUNT } from './rules/lives';
 export { OVERDRIVE_LEVEL_COUNT } from './rules/overdrive';
 export { PRECISION_TRIAL_COUNT, type PrecisionTrial } from './rules/precision';

@@ -7,8 +7,10 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export type RunRequest =
   | { kind: 'free'; test: TestId; sendsChallenge?: boolean }
   | { kind: 'daily' }
-  | { kind: 'challenge'; challengeId: string }
-  | { kind: 'tutorial'; test: TestId };
+  /** `ownBoard` is set for the player's own link, which is not stored as a received challenge. */
+  | { kind: 'challenge'; challengeId: string; ownBoard?: { test: TestId; seed: string } }
+  /** `nextRequest` is the run that Begin starts after the tutorial; a free run of `test` if absent. */
+  | { kind: 'tutorial'; test: TestId; nextRequest?: RunRequest };
 
 // A type alias, because React Navigation's `ParamListBase` requires an implicit index signature.
 export type RootStackParams = {

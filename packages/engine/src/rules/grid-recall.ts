@@ -1,3 +1,4 @@
+import type { Point } from '../coordinates';
 import { sampleDistinctIntegers, type RandomSource } from '../random';
 import type { InputEvent } from '../types';
 import { createBaseTrial, hasPresentedAllSteps, type BaseTrial, type StimulusStep } from './test-rules';
@@ -38,6 +39,10 @@ export function getCellIndex(x: number, y: number, gridSize: number): number {
   const column = Math.min(Math.floor(x * gridSize), gridSize - 1);
   const row = Math.min(Math.floor(y * gridSize), gridSize - 1);
   return row * gridSize + column;
+}
+
+export function getCellCenter(cell: number, gridSize: number): Point {
+  return { x: ((cell % gridSize) + 0.5) / gridSize, y: (Math.floor(cell / gridSize) + 0.5) / gridSize };
 }
 
 export function sampleCells(random: RandomSource, cellCount: number, gridSize: number): number[] {

@@ -2,16 +2,12 @@ import { createArray, getElement } from '../arrays';
 import type { Point } from '../coordinates';
 import type { Trial } from '../rules';
 import type { FilterTrial, Side } from '../rules/filter-trial';
-import type { GridTrial } from '../rules/grid-recall';
+import { getCellCenter, type GridTrial } from '../rules/grid-recall';
 import type { Player, Touch } from './driver';
 
 const DEFAULT_RESPONSE_TIME_MS = 250;
 const BOARD_CENTER: Point = { x: 0.5, y: 0.5 };
 const POINT_BY_SIDE: Record<Side, Point> = { left: { x: 0.25, y: 0.5 }, right: { x: 0.75, y: 0.5 } };
-
-export function getCellCenter(cell: number, gridSize: number): Point {
-  return { x: ((cell % gridSize) + 0.5) / gridSize, y: (Math.floor(cell / gridSize) + 0.5) / gridSize };
-}
 
 /** The points to tap, in order. Empty for a stop trial. */
 export function getCorrectPoints(trial: Trial): Point[] {

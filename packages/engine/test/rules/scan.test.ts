@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { getElement } from '../../src';
-import { createPerfectPlayer, createTouches, getCellCenter, playRun } from '../../src/simulation';
+import { getCellCenter, getElement } from '../../src';
+import { createPerfectPlayer, createTouches, playRun } from '../../src/simulation';
 import { SEED } from '../helpers';
 
 const { trials } = playRun({ test: 'scan', seed: SEED, player: createPerfectPlayer() });

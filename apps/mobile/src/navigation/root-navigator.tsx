@@ -1,0 +1,48 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { HistoryScreen } from '../features/history/history-screen';
+import { RunDetailScreen } from '../features/history/run-detail-screen';
+import { HomeScreen } from '../features/home/home-screen';
+import { TestIntroScreen } from '../features/intro/test-intro-screen';
+import { FirstLaunchScreen } from '../features/onboarding/first-launch-screen';
+import { RankingsScreen } from '../features/rankings/rankings-screen';
+import { ResultScreen } from '../features/result/result-screen';
+import { DeletionScreen } from '../features/settings/deletion-screen';
+import { DisplayNameScreen } from '../features/settings/display-name-screen';
+import { ExportRunsScreen } from '../features/settings/export-runs-screen';
+import { MeasurementScreen } from '../features/settings/measurement/measurement-screen';
+import { SettingsScreen } from '../features/settings/settings-screen';
+import { PauseBelowRunner } from '../features/runner/pause-below-runner';
+import { RunnerScreen } from '../features/runner/runner-screen';
+import { useAppPhase } from '../session/use-app-phase';
+import type { RootStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactElement {
+  const phase = useAppPhase();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <PauseBelowRunner routeName={route.name}>{children}</PauseBelowRunner>}
+    >
+      {phase === 'onboarding' && <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />}
+      {phase === 'ready' && (
+        <>
+          <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="TestIntro" component={TestIntroScreen} />
+          <Stack.Screen name="Runner" component={RunnerScreen} options={{ animation: 'fade', gestureEnabled: false }} />
+          <Stack.Screen name="Result" component={ResultScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Rankings" component={RankingsScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+          <Stack.Screen name="ExportRuns" component={ExportRunsScreen} />
+          <Stack.Screen name="Measurement" component={MeasurementScreen} />
+        </>
+      )}
+      {phase === 'deleting' && <Stack.Screen name="Deletion" component={DeletionScreen} />}
+    </Stack.Navigator>
+  );
+}
