@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ChallengeIntroScreen } from '../features/challenges/challenge-intro-screen';
+import { ChallengesScreen } from '../features/challenges/challenges-screen';
+import { EnterCodeScreen } from '../features/challenges/enter-code-screen';
+import { HeadToHeadScreen } from '../features/challenges/head-to-head-screen';
+import { DailyIntroScreen } from '../features/daily/daily-intro-screen';
 import { HistoryScreen } from '../features/history/history-screen';
 import { RunDetailScreen } from '../features/history/run-detail-screen';
 import { HomeScreen } from '../features/home/home-screen';
@@ -40,6 +45,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
           <Stack.Screen name="ExportRuns" component={ExportRunsScreen} />
           <Stack.Screen name="Measurement" component={MeasurementScreen} />
+          <Stack.Screen name="DailyIntro" component={DailyIntroScreen} />
+          <Stack.Screen name="Challenges" component={ChallengesScreen} />
+          <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+          <Stack.Screen name="ChallengeIntro" component={ChallengeIntroScreen} initialParams={{ challengeId: '' }} />
+          <Stack.Screen name="HeadToHead" component={HeadToHeadScreen} options={{ animation: 'fade' }} />
         </>
       )}
       {phase === 'deleting' && <Stack.Screen name="Deletion" component={DeletionScreen} />}

@@ -1,0 +1,66 @@
+import type { PathRow, SpeedBand } from '@benchmark/engine';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from '../../components/text';
+import { getTintColor } from '../../theme/colors';
+import { DARK_PALETTE } from '../../theme/palettes';
+import { SPACING } from '../../theme/tokens';
+import { usePalette } from '../../theme/use-palette';
+
+const MARK_SIZE = 20;
+const MARK_ICON_SIZE = 13;
+const LABEL_WIDTH = 64;
+const SPEED_LABEL_WIDTH = 44;
+
+/** The colours match the shared text's emoji in both palettes. The label beside each is the second cue. */
+const SPEED_BAND_APPEARANCES: Record<SpeedBand, { label: string; color: string }> = {
+  fast: { label: 'Fast', color: DARK_PALETTE.success },
+  middle: { label: 'Middle', color: '#f8cf3c' },
+  slow: { label: 'Slow', color: DARK_PALETTE.danger },
+};
+
+function AttemptMark({ isCorrect }: { isCorrect: boolean }): ReactElement {
+  const palette = usePalette();
+  const color = isCorrect ? palette.success : palette.danger;
+  const Icon = isCorrect ? Check : X;
+  return (
+    <View style={[styles.mark, { backgroundColor: getTintColor(palette, color) }]}>
+      <Icon color={color} size={MARK_ICON_SIZE} strokeWidth={2.5} />
+    </View>
+  );
+}
+
+export function PathGridRow({ row }: { row: PathRow }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const speedBand = SPEED_BAND_APPEARANCES[row.speedBand];
+  const correctCount = row.attempts.filter(Boolean).length;
+  return (
+    <View
+      accessible
+      aria-label={`${row.label}: ${correctCount} of ${row.attempts.length} correct. Speed: ${speedBand.label}`}
+      style={styles.row}
+    >
+      <Text variant="caption" isMuted isTabular style={{ minWidth: LABEL_WIDTH * fontScale }}>
+        {row.label}
+      </Text>
+      <View style={styles.marks}>
+        {row.attempts.map((isCorrect, index) => (
+          <AttemptMark key={index} isCorrect={isCorrect} />
+        ))}
+      </View>
+      <Text variant="caption" isMuted style={styles.speedLabel}>
+        {speedBand.label}
+      </Text>
+      <View style={[styles.mark, { backgroundColor: speedBand.color }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  marks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny },
+  mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 6, alignItems: 'center', justifyContent: 'center' },
+  speedLabel: { minWidth: SPEED_LABEL_WIDTH, textAlign: 'right' },
+});
