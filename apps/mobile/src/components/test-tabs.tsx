@@ -1,6 +1,6 @@
 import type { TestId } from '@benchmark/engine';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
+import { ScrollView, StyleSheet, type LayoutRectangle, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { TEST_DESCRIPTIONS, TEST_DISPLAY_ORDER } from '../text/test-descriptions';
 import { getTintColor } from '../theme/colors';
@@ -22,7 +22,7 @@ interface TestTabsProps {
 export function TestTabs({ selectedTest, onSelect }: TestTabsProps): ReactElement {
   const palette = usePalette();
   const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [tabLayouts, setTabLayouts] = useState<Partial<Record<TestId, LayoutRectangle>>>({});
   const selectedLayout = tabLayouts[selectedTest];

@@ -1,0 +1,53 @@
+import type { Leaderboard, LeaderboardPeriod } from '@benchmark/contracts';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardCaption } from '../../components/card';
+import { Notice } from '../../components/notice';
+import type { CachedResource } from '../../queries/cached-resource';
+import { useCurrentDate } from '../../services/use-current-date';
+import { formatDayAndTime } from '../../text/dates';
+import { formatCount } from '../../text/numbers';
+import { SPACING } from '../../theme/tokens';
+import { PERIOD_TEXTS } from './period-texts';
+
+interface LeaderboardCaptionProps {
+  period: LeaderboardPeriod;
+  leaderboard: CachedResource<Leaderboard>;
+  onRetry: () => void;
+}
+
+function formatFetchTime(fetchedAt: Date, now: Date): string {
+  return differenceInMinutes(now, fetchedAt) < 1 ? 'Just now' : formatDayAndTime(fetchedAt, now);
+}
+
+/** Says what the list holds and how current it is. */
+export function LeaderboardCaption({ period, leaderboard, onRetry }: LeaderboardCaptionProps): ReactElement {
+  const now = useCurrentDate();
+  const { data, fetchedAt, hasFailed } = leaderboard;
+  const { scope } = PERIOD_TEXTS[period];
+  return (
+    <View style={styles.container}>
+      {hasFailed && fetchedAt !== null && (
+        <Notice
+          icon={CloudOff}
+          title="Showing saved rankings"
+          message={`Updated: ${formatDayAndTime(fetchedAt, now)}`}
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      )}
+      <View style={styles.caption}>
+        <CardCaption
+          title={data === undefined ? scope : `${scope} · ${formatCount(data.playerCount, 'player')}`}
+          detail={hasFailed || fetchedAt === null ? undefined : formatFetchTime(fetchedAt, now)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+  caption: { paddingHorizontal: SPACING.tiny },
+});

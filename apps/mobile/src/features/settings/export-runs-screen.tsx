@@ -1,0 +1,91 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Download from 'lucide-react-native/icons/download';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/button';
+import { MessageState } from '../../components/message-state';
+import { Notice } from '../../components/notice';
+import { ScrollScreen } from '../../components/screen';
+import { ScreenHeader } from '../../components/screen-header';
+import type { ExportFormat } from '../../export/export-file';
+import { useExportRuns } from '../../export/use-export-runs';
+import type { ScreenProps } from '../../navigation/routes';
+import { useTotalRunCount } from '../../queries/history';
+import { formatCount } from '../../text/numbers';
+import { SPACING } from '../../theme/tokens';
+import { usePalette } from '../../theme/use-palette';
+import { ExportFormatOption } from './export-format-option';
+
+const EXPORT_FORMATS: ExportFormat[] = ['csv', 'json'];
+
+export function ExportRunsScreen({ navigation }: ScreenProps<'ExportRuns'>): ReactElement {
+  const palette = usePalette();
+  const runCount = useTotalRunCount().data;
+  const runExport = useExportRuns();
+  const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('csv');
+  const header = <ScreenHeader title="Export my runs" />;
+
+  if (runCount === undefined) {
+    return <ScrollScreen header={header}>{null}</ScrollScreen>;
+  }
+  if (runCount === 0) {
+    return (
+      <ScrollScreen
+        header={header}
+        footer={<Button label="Choose a test" icon={Play} onPress={() => navigation.popTo('Home')} />}
+      >
+        <MessageState
+          icon={Download}
+          title="Nothing to export yet"
+          message="Once you have taken a test, you can save every run as a CSV or JSON file."
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen
+      header={header}
+      footer={
+        <>
+          {runExport.isError && (
+            <Notice
+              icon={CircleAlert}
+              title="Couldn’t export your runs"
+              message="Free some storage on this phone, then try again."
+              isError
+            />
+          )}
+          <Button
+            label={runExport.isPending ? 'Preparing the file…' : `Export ${selectedFormat.toUpperCase()}`}
+            icon={Share}
+            isBusy={runExport.isPending}
+            onPress={() => runExport.mutate(selectedFormat)}
+          />
+        </>
+      }
+    >
+      <MessageState
+        icon={Download}
+        hue={palette.success}
+        title={`${formatCount(runCount, 'run')} on this phone`}
+        message="The file is made on this phone, and goes only where you send it."
+      />
+      <View role="radiogroup" aria-label="File format" style={styles.options}>
+        {EXPORT_FORMATS.map((format) => (
+          <ExportFormatOption
+            key={format}
+            format={format}
+            isSelected={format === selectedFormat}
+            onSelect={() => setSelectedFormat(format)}
+          />
+        ))}
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: SPACING.gap },
+});

@@ -1,0 +1,71 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import User from 'lucide-react-native/icons/user';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+import { ActionRow } from '../../components/action-row';
+import { Notice } from '../../components/notice';
+import { RowGroup } from '../../components/row-group';
+import { SectionLabel } from '../../components/section-label';
+import { useRootNavigation } from '../../navigation/routes';
+import { useHaptics } from '../../session/use-haptics';
+import { useSettings, useUpdateSettings } from '../../session/use-settings';
+import type { BoardThemeId } from '../../theme/board-themes';
+import { LIGHT_PALETTE } from '../../theme/palettes';
+import { usePalette } from '../../theme/use-palette';
+import { ThemePicker } from './theme-picker';
+
+/** The board theme, the display name and haptics. */
+export function Preferences(): ReactElement {
+  const palette = usePalette();
+  const navigation = useRootNavigation();
+  const playHaptic = useHaptics();
+  const { themeId, haptics, displayName, displayNameError } = useSettings();
+  const settingsUpdate = useUpdateSettings();
+  const openDisplayName = (): void => navigation.navigate('DisplayName');
+
+  function selectTheme(nextThemeId: BoardThemeId): void {
+    playHaptic('selection');
+    settingsUpdate.mutate({ themeId: nextThemeId });
+  }
+
+  return (
+    <>
+      <SectionLabel>Board theme</SectionLabel>
+      <ThemePicker selectedThemeId={themeId} onSelect={selectTheme} />
+      {settingsUpdate.isError && (
+        <Notice
+          icon={CircleAlert}
+          title="Couldn’t save that setting"
+          message="Free some storage on this phone, then try again."
+          isError
+        />
+      )}
+      <RowGroup>
+        <ActionRow icon={User} label="Display name" value={displayName} onPress={openDisplayName} />
+        <ActionRow
+          icon={Vibrate}
+          label="Haptics"
+          accessory={
+            <Switch
+              aria-label="Haptics"
+              value={haptics}
+              onValueChange={(isEnabled) => settingsUpdate.mutate({ haptics: isEnabled })}
+              trackColor={{ false: palette.mutedText, true: palette.success }}
+              thumbColor={LIGHT_PALETTE.surface}
+            />
+          }
+        />
+      </RowGroup>
+      {displayNameError !== null && (
+        <Notice
+          icon={CircleAlert}
+          title="The server refused your name"
+          message={displayNameError}
+          isError
+          action={{ label: 'Change', onPress: openDisplayName }}
+        />
+      )}
+    </>
+  );
+}
