@@ -19,6 +19,7 @@ import { MeasurementScreen } from '../features/settings/measurement/measurement-
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { PauseBelowRunner } from '../features/runner/pause-below-runner';
 import { RunnerScreen } from '../features/runner/runner-screen';
+import { TimingCheckScreen } from '../features/timing-check/timing-check-screen';
 import { useAppPhase } from '../session/use-app-phase';
 import type { RootStackParams } from './routes';
 
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
       {phase === 'ready' && (
         <>
           <Stack.Screen name="Home" component={HomeScreen} />
+          <Stack.Screen name="TimingCheck" component={TimingCheckScreen} />
           <Stack.Screen name="TestIntro" component={TestIntroScreen} />
           <Stack.Screen name="Runner" component={RunnerScreen} options={{ animation: 'fade', gestureEnabled: false }} />
           <Stack.Screen name="Result" component={ResultScreen} options={{ animation: 'fade' }} />
