@@ -47,3 +47,8 @@ export function formatScoreDifference(test: TestId, score: number, referenceScor
       return `${formatScore(test, difference)} ${isLower ? 'fewer' : 'more'}`;
   }
 }
+
+/** One decimal below 10 and none above, so that the label fits over a narrow bar. */
+export function formatChartValue(value: number): string {
+  return value.toFixed(value < 9.95 ? 1 : 0);
+}
