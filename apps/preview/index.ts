@@ -1,0 +1,1 @@
+import '@benchmark/mobile/dev/preview';
