@@ -8,7 +8,7 @@ import { HeadlineCard } from '../../components/headline-card';
 import { ScrollScreen } from '../../components/screen';
 import { ScreenHeader } from '../../components/screen-header';
 import type { Attempt } from '../../database/attempts';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation, type RunRequest } from '../../navigation/routes';
 import { useHasSeenBoard } from '../../queries/boards';
 import { useReceivedChallenge } from '../../queries/received-challenges';
 import { useServices } from '../../services/services-context';
@@ -29,12 +29,14 @@ interface IntroActionsProps {
 function IntroActions({ challenge, attempt, isPractice }: IntroActionsProps): ReactElement {
   const navigation = useRootNavigation();
   const { sharing } = useServices();
+  const { id: challengeId, test, seed, isOwn } = challenge;
+  const request: RunRequest = { kind: 'challenge', challengeId, ownBoard: isOwn ? { test, seed } : undefined };
 
   function beginRun(): void {
-    navigation.navigate('Runner', { request: { kind: 'challenge', challengeId: challenge.id } });
+    navigation.navigate('Runner', { request });
   }
 
-  if (challenge.isOwn) {
+  if (isOwn) {
     return (
       <>
         <Button
@@ -60,7 +62,7 @@ function IntroActions({ challenge, attempt, isPractice }: IntroActionsProps): Re
       <Button
         label="Try it first, unscored"
         variant="plain"
-        onPress={() => navigation.navigate('Runner', { request: { kind: 'tutorial', test: challenge.test } })}
+        onPress={() => navigation.navigate('Runner', { request: { kind: 'tutorial', test, nextRequest: request } })}
       />
     </>
   );

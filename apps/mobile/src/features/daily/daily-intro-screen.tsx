@@ -82,7 +82,9 @@ export function DailyIntroScreen({ navigation }: ScreenProps<'DailyIntro'>): Rea
             <Button
               label="Try it first, unscored"
               variant="plain"
-              onPress={() => navigation.navigate('Runner', { request: { kind: 'tutorial', test } })}
+              onPress={() =>
+                navigation.navigate('Runner', { request: { kind: 'tutorial', test, nextRequest: { kind: 'daily' } } })
+              }
             />
           )}
           {attempt.status === 'played' && (
