@@ -11,7 +11,7 @@ const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{Nd}]/u;
 /** Some letters and marks draw nothing, such as the Hangul fillers and the variation selectors. */
 const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/u;
 
-export type DisplayNameValidation =
+type DisplayNameValidation =
   | { isValid: true; displayName: string }
   /** `message` is user-visible. */
   | { isValid: false; message: string };

@@ -2,22 +2,20 @@ import { EVENT_TYPES, MAX_EVENT_COUNT, TEST_IDS } from '@benchmark/engine';
 import { z } from 'zod';
 import { challengeIdSchema } from './challenge-id';
 
-export const RUN_MODES = ['free', 'daily', 'challenge', 'practice'] as const;
+const RUN_MODES = ['free', 'daily', 'challenge', 'practice'] as const;
 export type RunMode = (typeof RUN_MODES)[number];
 
 /** The reasons in a 200 response to `POST /submit-run`. */
-export const REJECT_REASONS = [
-  'not reproducible',
-  'outdated version',
-  'board mismatch',
-  'seed already used',
-  'practice run',
-  'invalid daily date',
-  'daily already played',
-  'challenge already played',
-  'challenge expired',
-] as const;
-export type RejectReason = (typeof REJECT_REASONS)[number];
+export type RejectReason =
+  | 'not reproducible'
+  | 'outdated version'
+  | 'board mismatch'
+  | 'seed already used'
+  | 'practice run'
+  | 'invalid daily date'
+  | 'daily already played'
+  | 'challenge already played'
+  | 'challenge expired';
 
 /** A free run's seed is 16 random bytes in lowercase hexadecimal. */
 export const FREE_SEED_PATTERN = /^[0-9a-f]{32}$/;
@@ -53,7 +51,7 @@ export const submitRunResponseSchema = z.object({
   status: z.enum(['verified', 'rejected']),
   /** The replayed score; null for a rejected run. */
   score: z.number().nullable(),
-  /** One of `REJECT_REASONS`. A string, so that an installed app accepts a reason that is newer than it. */
+  /** A `RejectReason`. Typed as a string, so that an installed app accepts a reason that is newer than it. */
   rejectReason: z.string().nullable(),
 });
 export type SubmitRunResponse = z.infer<typeof submitRunResponseSchema>;

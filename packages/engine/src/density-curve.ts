@@ -17,7 +17,7 @@ const MIN_KERNEL_RADIUS_STEPS = 2;
 /** The curve extends this share of the kernel's radius beyond each percentile, where it falls towards zero. */
 const MARGIN_SHARE = 0.6;
 
-export interface DensityPoint {
+interface DensityPoint {
   score: number;
   /** Relative to the curve's peak, from 0 to 1. */
   density: number;

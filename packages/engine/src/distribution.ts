@@ -23,7 +23,7 @@ export function countEntries(buckets: readonly Bucket[]): number {
   return sumSimple(buckets.map((bucket) => bucket.count));
 }
 
-export interface ScoreCount {
+interface ScoreCount {
   score: number;
   count: number;
 }

@@ -1,7 +1,7 @@
 import { getElement, getLastElement } from './arrays';
 import type { GridTrial } from './rules/grid-recall';
 
-export interface LevelSummary {
+interface LevelSummary {
   targetCount: number;
   failureCount: number;
   isCleared: boolean;

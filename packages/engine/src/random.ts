@@ -1,4 +1,4 @@
-export type RandomState = [number, number, number, number];
+type RandomState = [number, number, number, number];
 
 /** Returns the next unsigned 32-bit integer of a sequence. */
 export type RandomSource = () => number;

@@ -5,7 +5,7 @@ import type { ScoredRunLog, TestId } from './types';
 /** Changes only when boards or scores change. Golden runs pin each supported version. */
 export const ENGINE_VERSION = '1.0.0';
 
-export type ReplayResult =
+type ReplayResult =
   { status: 'verified'; score: number } | { status: 'rejected'; rejectReason: 'not reproducible' | 'outdated version' };
 
 export function isSupportedEngineVersion(engineVersion: string): boolean {

@@ -10,7 +10,7 @@ const GO_TRIALS_PER_BLOCK = 10;
 const MAX_BLOCK_MEDIAN_RATIO = 1.5;
 const MIN_SCORE_MS = 70;
 
-export interface FilterSummary {
+interface FilterSummary {
   medianGoTimeMs: number;
   meanStopSignalDelayMs: number;
   /** The share of stop trials without a tap, from 0 to 1. */

@@ -17,7 +17,7 @@ export interface GridLevel {
   failureCount: number;
 }
 
-export interface GridPattern {
+interface GridPattern {
   gridSize: number;
   targetCells: readonly number[];
   /** Empty outside Scan. */

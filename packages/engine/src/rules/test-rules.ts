@@ -20,7 +20,7 @@ export interface BaseTrial {
   endedAtMs: number | null;
 }
 
-export type ScoreUnit = 'ms' | 'cells' | 'targets' | '%';
+type ScoreUnit = 'ms' | 'cells' | 'targets' | '%';
 
 export interface ScoreScale {
   unit: ScoreUnit;

@@ -20,13 +20,13 @@ export interface Touch extends Point {
 /** Called once for each trial, before its first step. */
 export type Player<Test extends TestId = TestId> = (trial: Trial<Test>) => Touch[];
 
-export interface PlayOptions<Test extends TestId> {
+interface PlayOptions<Test extends TestId> {
   test: Test;
   seed: string;
   player: Player<Test>;
 }
 
-export interface PlayedRun<Test extends TestId> extends RunLog<Test> {
+interface PlayedRun<Test extends TestId> extends RunLog<Test> {
   events: InputEvent[];
   trials: readonly Trial<Test>[];
   outcome: RunOutcome;
