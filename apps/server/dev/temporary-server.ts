@@ -4,9 +4,7 @@ import { createLogger } from '../src/logger';
 import { startServer, type Server } from '../src/server';
 import { createTemporaryDatabase } from './databases';
 import { addSamplePlayers } from './sample-players';
-
-/** Automated browsers share one address and make far more requests than a player. */
-const TEST_RATE_LIMIT = '1000000';
+import { RAISED_RATE_LIMITS } from './server-process';
 
 interface TemporaryServerOptions {
   /** 0 selects a free port. */
@@ -25,12 +23,7 @@ export async function startTemporaryServer(options: TemporaryServerOptions): Pro
   const { port, allowedOrigins, hasSamplePlayers, getNow = () => new Date() } = options;
   const logger = createLogger('error');
   const database = await createTemporaryDatabase();
-  const config = parseConfig({
-    DATABASE_URL: database.url,
-    PORT: String(port),
-    RATE_LIMIT_IDENTITIES_PER_HOUR: TEST_RATE_LIMIT,
-    RATE_LIMIT_REQUESTS_PER_MINUTE: TEST_RATE_LIMIT,
-  });
+  const config = parseConfig({ DATABASE_URL: database.url, PORT: String(port), ...RAISED_RATE_LIMITS });
   if (hasSamplePlayers) {
     await addSamplePlayers(database.url, getNow(), logger);
   }

@@ -20,11 +20,10 @@ export interface Artwork {
   icon: string;
 }
 
-/** The names, hues and icons are those of the phone app. */
-export const ARTWORK_BY_TEST: Record<TestId, Artwork & { name: string }> = {
-  visual: { name: 'Visual Memory', lightHue: '#0066c6', darkHue: '#83baff', icon: renderGrid([0, 5, 7]) },
+/** The hues and icons are those of the phone app. */
+export const ARTWORK_BY_TEST: Record<TestId, Artwork> = {
+  visual: { lightHue: '#0066c6', darkHue: '#83baff', icon: renderGrid([0, 5, 7]) },
   overdrive: {
-    name: 'Overdrive',
     lightHue: '#a15100',
     darkHue: '#ffa05a',
     icon: `<circle class="line dim" cx="16" cy="16" r="13" stroke-width="3"/>
@@ -35,14 +34,12 @@ export const ARTWORK_BY_TEST: Record<TestId, Artwork & { name: string }> = {
       <rect x="16.8" y="16.8" width="5.2" height="5.2" rx="1.6"/>`,
   },
   reaction: {
-    name: 'Reaction Time',
     lightHue: '#007735',
     darkHue: '#58cd78',
     icon: `<circle class="dim" cx="16" cy="16" r="15"/>
       <path d="M17.8 6.5 9.8 17.6h5.3l-1 7.9 8.1-11.1h-5.4z" stroke="currentColor"/>`,
   },
   precision: {
-    name: 'Precision',
     lightHue: '#007373',
     darkHue: '#00cbcb',
     icon: `<circle class="dim" cx="16" cy="16" r="15"/>
@@ -51,13 +48,12 @@ export const ARTWORK_BY_TEST: Record<TestId, Artwork & { name: string }> = {
       <circle cx="16" cy="16" r="2.6"/>`,
   },
   filter: {
-    name: 'Filter',
     lightHue: '#bb344c',
     darkHue: '#ff9aa2',
     icon: `<path class="dim" d="M10 1.5h12l8.5 8.5v12L22 30.5H10L1.5 22V10z"/>
       <path class="line" d="M9 16h14m-6-6 6 6-6 6" stroke-width="2.8"/>`,
   },
-  scan: { name: 'Scan', lightHue: '#844bba', darkHue: '#cfa4ff', icon: renderGrid([1, 6], [5, 8]) },
+  scan: { lightHue: '#844bba', darkHue: '#cfa4ff', icon: renderGrid([1, 6], [5, 8]) },
 };
 
 export const UNAVAILABLE_ARTWORK: Artwork = { lightHue: '#59616c', darkHue: '#9aa3af', icon: renderGrid([], [4]) };

@@ -1,4 +1,4 @@
-import { APP_SCHEME } from '@benchmark/contracts';
+import { APP_SCHEME, TEST_NAMES } from '@benchmark/contracts';
 import escapeHtml from 'escape-html';
 import type { Config } from '../config';
 import { CHALLENGE_LIFETIME_DAYS, type StoredChallenge } from '../database/challenges';
@@ -8,11 +8,11 @@ import { renderPage } from './layout';
 /** Omits `creatorScore`, which stays hidden until the friend's run ends. */
 export function renderChallengePage({ id, test, creatorName }: StoredChallenge, url: string, config: Config): string {
   const artwork = ARTWORK_BY_TEST[test];
-  const title = `${creatorName} challenges you to ${artwork.name}`;
+  const title = `${creatorName} challenges you to ${TEST_NAMES[test]}`;
   const description = 'Same board as your friend. Their score stays hidden until you finish.';
   const heroHtml = `
     <p class="sender"><bdi>${escapeHtml(creatorName)}</bdi> challenges you</p>
-    <h1>${artwork.name}</h1>
+    <h1>${TEST_NAMES[test]}</h1>
     <p class="muted">${description}</p>`;
   const actionsHtml = `
     <section class="card">

@@ -1,11 +1,11 @@
-import { LEADERBOARD_ENTRY_LIMIT, type Leaderboard, type LeaderboardEntry } from '@benchmark/contracts';
-import type { TestId } from '@benchmark/engine';
+import { type Leaderboard, type LeaderboardEntry, type LeaderboardPeriod } from '@benchmark/contracts';
+import { getDailyChallenge, type TestId } from '@benchmark/engine';
 import { sql } from 'kysely';
 import type { Database } from './connection';
 
-export interface LeaderboardQuery {
+interface LeaderboardQuery {
   test: TestId;
-  /** 'all-time', '7-days' or the date of a daily challenge. */
+  /** From `getPeriodKey`. */
   period: string;
   callerId: string | null;
 }
@@ -15,6 +15,11 @@ export interface LeaderboardRow extends Omit<LeaderboardEntry, 'test' | 'verifie
   /** False for the extra row that holds the caller's own entry. */
   isListed: boolean;
   totalCount: number;
+}
+
+/** The value of the `period` column, in which each daily challenge has its own date. */
+export function getPeriodKey(period: LeaderboardPeriod, now: Date): string {
+  return period === 'daily' ? getDailyChallenge(now).date : period;
 }
 
 export function createLeaderboard(test: TestId, rows: LeaderboardRow[]): Leaderboard {
@@ -33,7 +38,7 @@ export function createLeaderboard(test: TestId, rows: LeaderboardRow[]): Leaderb
 /** One statement, so the entries, the rank and the player count come from the same snapshot. */
 export async function readLeaderboard(database: Database, query: LeaderboardQuery): Promise<Leaderboard> {
   const { rows } = await sql<LeaderboardRow>`
-    SELECT * FROM read_leaderboard(${query.test}, ${query.period}, ${query.callerId}, ${LEADERBOARD_ENTRY_LIMIT})
+    SELECT * FROM read_leaderboard(${query.test}, ${query.period}, ${query.callerId})
   `.execute(database);
   return createLeaderboard(query.test, rows);
 }

@@ -1,21 +1,13 @@
 import { sql } from 'kysely';
 
 export const CREATE_LEADERBOARD_TABLES = sql`
-  -- Each verified run, once for every period in which it competes. It leaves that period at expires_at.
+  -- The verified runs that compete in some period. A restarted daily entry is not ranked, and competes only on its date.
   CREATE VIEW leaderboard AS
-    SELECT identity_id, test, 'all-time' AS period, id AS run_id, sort_key, score, is_repeat_board, started_at,
-      received_at AS verified_at, NULL::timestamptz AS expires_at
-    FROM runs WHERE is_ranked
-    UNION ALL
-    SELECT identity_id, test, '7-days', id, sort_key, score, is_repeat_board, started_at,
-      received_at, started_at + interval '168 hours'
-    FROM runs WHERE is_ranked
-    UNION ALL
-    SELECT identity_id, test, to_char(daily_date::timestamp, 'YYYY-MM-DD'), id, sort_key, score, is_repeat_board,
-      started_at, received_at, (daily_date + 1)::timestamp AT TIME ZONE 'UTC'
-    FROM runs WHERE daily_date IS NOT NULL;
+    SELECT identity_id, test, id AS run_id, sort_key, score, is_repeat_board, started_at, received_at AS verified_at,
+      is_ranked, daily_date
+    FROM runs WHERE is_ranked OR daily_date IS NOT NULL;
 
-  -- Each identity's best row of the leaderboard view, for each test and period.
+  -- Each identity's best run for each test and period: 'all-time', '7-days' or the date of a daily challenge.
   CREATE TABLE leaderboard_entries (
     -- No cascade: only update_leaderboard_entries removes an entry, so that the counts stay exact.
     identity_id uuid NOT NULL REFERENCES identities,

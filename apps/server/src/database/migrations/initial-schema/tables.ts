@@ -33,7 +33,7 @@ export const CREATE_TABLES = sql`
       GENERATED ALWAYS AS (status = 'verified' AND mode IN ('free', 'daily') AND NOT is_repeat_board) STORED,
     events json
   );
-  CREATE INDEX runs_by_identity ON runs (identity_id, test, is_ranked, sort_key, started_at);
+  CREATE INDEX runs_by_identity ON runs (identity_id, test, is_ranked, sort_key, started_at, id);
   CREATE UNIQUE INDEX runs_by_free_seed ON runs (seed) WHERE mode = 'free' AND status = 'verified';
   CREATE UNIQUE INDEX runs_by_daily_date ON runs (identity_id, daily_date) WHERE daily_date IS NOT NULL;
   CREATE UNIQUE INDEX runs_by_challenge ON runs (challenge_id, identity_id) WHERE challenge_id IS NOT NULL;
