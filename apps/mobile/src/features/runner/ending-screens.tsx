@@ -6,6 +6,7 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Pause from 'lucide-react-native/icons/pause';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { Chip } from '../../components/chip';
 import { MessageState } from '../../components/message-state';
@@ -14,6 +15,7 @@ import { ScrollScreen } from '../../components/screen';
 import { ScreenHeader } from '../../components/screen-header';
 import { useRootNavigation, type RunRequest } from '../../navigation/routes';
 import { TEST_DESCRIPTIONS } from '../../text/test-descriptions';
+import { SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
 import { DISCARD_MESSAGES, NO_SCORE_MESSAGES } from './ending-texts';
 import type { DiscardCause } from './run-ending';
@@ -29,12 +31,14 @@ interface EndingScreenProps {
   children?: ReactNode;
 }
 
-function EndingScreen({ test, footer, ...messageProps }: EndingScreenProps): ReactElement {
+function EndingScreen({ test, footer, children, ...messageProps }: EndingScreenProps): ReactElement {
   const navigation = useRootNavigation();
   const header = <ScreenHeader title={TEST_DESCRIPTIONS[test].name} onClose={() => navigation.goBack()} />;
   return (
     <ScrollScreen header={header} footer={footer}>
-      <MessageState {...messageProps} />
+      <MessageState {...messageProps}>
+        <View style={styles.detail}>{children}</View>
+      </MessageState>
     </ScrollScreen>
   );
 }
@@ -113,3 +117,7 @@ export function SaveFailureScreen({ test, score, isSaving, onRetry }: SaveFailur
     </EndingScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  detail: { marginTop: SPACING.small },
+});

@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../components/touchable';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { useBoardEnvironment } from './boards/board-context';
-import { BOARD_TEXT_COLORS, BoardText } from './boards/board-text';
+import { BOARD_TEXT_COLORS, BoardText, OVERLAY_STYLE } from './boards/board-text';
 import type { RunProgress } from './run-progress';
 
-const MAX_DOT_COUNT = 6;
+const MAX_DOT_COUNT = 5;
 const DOT_DIAMETER = 10;
-const BAR_WIDTH = 64;
+const BAR_WIDTH = 56;
 const TRACK_COLOR = 'rgba(255, 255, 255, 0.4)';
 
 function ProgressMeter({ count, totalCount, label }: RunProgress): ReactElement {
@@ -31,9 +32,10 @@ function ProgressMeter({ count, totalCount, label }: RunProgress): ReactElement 
 
 /** The title in the centre of the header, and the progress or lives at its right end. */
 export function RunStatus({ progress }: { progress: RunProgress }): ReactElement {
+  const { isNarrow } = useScreenMetrics();
   return (
     <>
-      <BoardText role="heading" weight="semibold" isTabular>
+      <BoardText role="heading" variant={isNarrow ? 'callout' : 'body'} weight="semibold" isTabular>
         {progress.title}
       </BoardText>
       <ProgressMeter {...progress} />
@@ -78,9 +80,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.medium,
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: 'rgba(255, 255, 255, 0.16)',
-    // Dark enough for its label on Reaction Time's green.
-    backgroundColor: 'rgba(0, 0, 0, 0.55)',
+    ...OVERLAY_STYLE,
   },
 });

@@ -50,9 +50,10 @@ export function RunnerStage({ test, view, progress, hint, onQuit, children }: Ru
   const { theme } = useBoardEnvironment();
   const insets = useSafeAreaInsets();
   const board = useBoardRectangle(test);
-  const captionTop = test === 'reaction' ? board.height - insets.bottom - CAPTION_HEIGHT : board.top + board.height;
+  const captionTop =
+    test === 'reaction' ? board.height - insets.bottom - SPACING.small - CAPTION_HEIGHT : board.top + board.height;
   return (
-    <View style={[styles.stage, { backgroundColor: theme.screenBackground }]}>
+    <View testID="runner" style={[styles.stage, { backgroundColor: theme.screenBackground }]}>
       <StatusBar style="light" />
       {/* A screen reader ignores opacity, and would read every layer at once. */}
       <View aria-hidden testID="board" style={[styles.board, board]}>
@@ -77,8 +78,8 @@ const styles = StyleSheet.create({
   board: { position: 'absolute' },
   caption: {
     position: 'absolute',
-    left: SPACING.small,
-    right: SPACING.small,
+    left: SPACING.margin,
+    right: SPACING.margin,
     height: CAPTION_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

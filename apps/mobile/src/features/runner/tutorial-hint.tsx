@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { useBoardEnvironment } from './boards/board-context';
-import { BoardText } from './boards/board-text';
+import { BoardText, OVERLAY_STYLE } from './boards/board-text';
 
 export function TutorialHint({ hint }: { hint: string }): ReactElement {
   const { theme } = useBoardEnvironment();
   return (
-    <View style={[styles.hint, { backgroundColor: theme.background }]}>
+    <View style={styles.hint}>
       <Lightbulb color={theme.accent} size={SIZE.icon} />
       <BoardText variant="callout" isCentered={false} maxFontSizeMultiplier={1} style={styles.text}>
         {hint}
@@ -19,12 +19,14 @@ export function TutorialHint({ hint }: { hint: string }): ReactElement {
 
 const styles = StyleSheet.create({
   hint: {
+    ...OVERLAY_STYLE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,
     maxWidth: '100%',
     paddingHorizontal: SPACING.medium,
-    paddingVertical: 6,
+    paddingVertical: SPACING.tiny,
+    minHeight: SIZE.touchTarget,
     borderRadius: RADIUS.field,
   },
   text: { flexShrink: 1 },

@@ -16,8 +16,8 @@ interface Tutorial {
 const TUTORIALS: Record<TestId, Tutorial> = {
   reaction: {
     hints: [
-      'Hold a finger just above the screen, and tap on green.',
-      'The wait is different every time, so don’t guess.',
+      'Hover a finger, and tap on green.',
+      'The wait varies, so don’t guess.',
       'The time stops as your finger lands, not as it lifts.',
     ],
     errorHint: 'Tap only on green, and within two seconds.',
@@ -49,7 +49,7 @@ const TUTORIALS: Record<TestId, Tutorial> = {
   filter: {
     hints: [
       'Tap the side that the arrow points to.',
-      'Be quick. Don’t wait to see if it turns red.',
+      'Be quick. Don’t wait for red.',
       'If the arrow turns red, don’t tap.',
       'If the arrow turns red, don’t tap.',
       'If the arrow turns red, don’t tap.',
@@ -59,7 +59,7 @@ const TUTORIALS: Record<TestId, Tutorial> = {
   },
   scan: {
     hints: [
-      'Note the colour. After the flash, tap only its cells.',
+      'Note the colour and shape. After the flash, tap only those cells.',
       'Blue cells are solid, and orange cells have a hole.',
       'The colour can change at every level.',
     ],

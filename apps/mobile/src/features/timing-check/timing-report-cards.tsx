@@ -8,8 +8,9 @@ import { HeadlineCard } from '../../components/headline-card';
 import { Statistic, StatisticRow } from '../../components/statistic';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../components/use-announcement';
-import { formatInteger } from '../../text/numbers';
+import { formatCount, formatInteger } from '../../text/numbers';
 import { usePalette } from '../../theme/use-palette';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import type { TimingReport } from './timing-report';
 
 const SHARED_CLOCK_VERDICT = {
@@ -45,18 +46,25 @@ function DeliveryDelayCard({ delaysMs }: { delaysMs: number[] }): ReactElement {
 export function TimingReportCards({ report }: { report: TimingReport }): ReactElement {
   const { refreshRateHz, frameCount, droppedFrameCount, deliveryDelaysMs } = report;
   const palette = usePalette();
+  const { isNarrow } = useScreenMetrics();
   const verdict = deliveryDelaysMs === null ? SEPARATE_CLOCKS_VERDICT : SHARED_CLOCK_VERDICT;
   useAnnouncement(`${verdict.title}. ${refreshRateHz} hertz.`);
   return (
     <>
-      <HeadlineCard {...verdict} label="Clock" hue={deliveryDelaysMs === null ? palette.danger : palette.success} />
       <Card>
         <StatisticRow>
-          <Statistic label="Refresh rate">{`${refreshRateHz} Hz`}</Statistic>
-          <Statistic label="One frame">{`${(1000 / refreshRateHz).toFixed(1)} ms`}</Statistic>
-          <Statistic label="Dropped frames">{`${droppedFrameCount} of ${formatInteger(frameCount)}`}</Statistic>
+          <Statistic label="Refresh rate">
+            <Text variant={isNarrow ? 'heading' : 'display'}>{refreshRateHz} Hz</Text>
+          </Statistic>
+          <Statistic label="Dropped frames">
+            <Text variant={isNarrow ? 'heading' : 'display'}>{formatInteger(droppedFrameCount)}</Text>
+          </Statistic>
         </StatisticRow>
+        <Text variant="caption" isMuted>
+          Over {formatCount(frameCount, 'frame')} of {(1000 / refreshRateHz).toFixed(1)} ms each.
+        </Text>
       </Card>
+      <HeadlineCard {...verdict} label="Clock" hue={deliveryDelaysMs === null ? palette.danger : palette.success} />
       {deliveryDelaysMs !== null && <DeliveryDelayCard delaysMs={deliveryDelaysMs} />}
       <Text variant="caption" isMuted isCentered>
         No app can measure the delay of the screen and the touch sensor themselves.

@@ -63,7 +63,7 @@ export function BoardCaption({ trial }: { trial: Trial }): ReactElement | null {
     case 'filter':
       return (
         <BoardText variant="callout" isMuted>
-          Tap the side it points to. Red means don’t tap.
+          Follow the arrow. Red means don’t tap.
         </BoardText>
       );
     case 'grid':
@@ -78,7 +78,7 @@ export function BoardCaption({ trial }: { trial: Trial }): ReactElement | null {
         <>
           <FeedbackCaption trial={trial} />
           <PhaseLayer phases={['dot', 'blank']}>
-            <BoardText isMuted>Remember where the dot is</BoardText>
+            <BoardText isMuted>Remember the spot</BoardText>
           </PhaseLayer>
           <PhaseLayer phases={['prompt']}>
             <BoardText weight="medium">Tap where it was</BoardText>
