@@ -1,5 +1,6 @@
 export * from './challenge-id';
 export * from './challenges';
+export * from './disclaimer';
 export * from './display-name';
 export * from './errors';
 export * from './identity';

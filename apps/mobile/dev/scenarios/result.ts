@@ -34,7 +34,7 @@ const CHART_SCENARIOS = TEST_IDS.flatMap((test): Scenario[] => {
   const prepare = (context: ScenarioContext): ScenarioSetup => openResult(createSampleRun(context, test));
   return [
     { name: `result-${test}`, prepare },
-    { name: `result-${test}-chart`, prepare, actions: [{ scrollTo: 'Measured at' }] },
+    { name: `result-${test}-chart`, prepare, actions: [{ scrollTo: 'dropped frame' }] },
   ];
 });
 

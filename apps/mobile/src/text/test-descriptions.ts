@@ -51,6 +51,3 @@ export const TEST_DESCRIPTIONS: Record<TestId, TestDescription> = {
     duration: 'About 2 minutes',
   },
 };
-
-export const DISCLAIMER =
-  'A measurement tool. It is not medical or diagnostic, does not train the brain and says nothing about health.';

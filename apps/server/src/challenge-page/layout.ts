@@ -1,3 +1,4 @@
+import { DISCLAIMER } from '@benchmark/contracts';
 import escapeHtml from 'escape-html';
 import type { Config } from '../config';
 import type { Artwork } from './artwork';
@@ -48,7 +49,7 @@ export function renderPage({ title, description, url, artwork, heroHtml, actions
       </section>
       ${actionsHtml}
       ${renderStoreLinks(config)}
-      <footer class="caption">A measurement tool, not a medical one. No account, no ads, no analytics.</footer>
+      <footer class="caption">${DISCLAIMER} No account, no ads, no analytics.</footer>
     </main>
   </body>
 </html>`;

@@ -1,3 +1,4 @@
+import { DISCLAIMER } from '@benchmark/contracts';
 import Ruler from 'lucide-react-native/icons/ruler';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -10,7 +11,7 @@ import { ScrollScreen } from '../../components/screen';
 import { TestIcon } from '../../components/test-icon';
 import { Text } from '../../components/text';
 import { useCompleteOnboarding } from '../../session/use-app-phase';
-import { DISCLAIMER, TEST_DISPLAY_ORDER } from '../../text/test-descriptions';
+import { TEST_DISPLAY_ORDER } from '../../text/test-descriptions';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
 import { useScreenMetrics } from '../../theme/use-screen-metrics';

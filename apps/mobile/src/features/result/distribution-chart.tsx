@@ -7,7 +7,7 @@ import {
   type TestId,
 } from '@benchmark/engine';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { area, curveMonotoneX } from 'd3-shape';
+import { area, curveCatmullRom } from 'd3-shape';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -17,14 +17,15 @@ import { useRevealProgress } from '../../components/reveal';
 import { formatInteger, formatScore } from '../../text/numbers';
 import { usePalette } from '../../theme/use-palette';
 
-export const DISTRIBUTION_CHART_HEIGHT = 156;
+export const DISTRIBUTION_CHART_HEIGHT = 142;
 const BASELINE_Y = DISTRIBUTION_CHART_HEIGHT - 24;
 const PEAK_Y = 34;
 const MARKER_RADIUS = 5.5;
-const PLOT_MARGIN = MARKER_RADIUS + 2;
+const PLOT_MARGIN = 12;
 const BADGE = { width: 42, height: 22 };
-const TICK_PITCH = 70;
-const TICK_LABEL_HALF_WIDTH = 22;
+/** Overdrive's labels have six characters, and the others at most three. */
+const TICK_PITCH = { wide: 100, narrow: 64 };
+const TICK_LABEL_HALF_WIDTH = 28;
 const WIPE_DELAY_MS = 150;
 const WIPE_DURATION_MS = 500;
 
@@ -34,13 +35,21 @@ function Axis({ test, scaleX, width }: { test: TestId; scaleX: Scale; width: num
   const palette = usePalette();
   const { decimalCount, unit } = getScoreScale(test);
   const ticks = scaleX
-    .ticks(width / TICK_PITCH)
+    .ticks(width / (test === 'overdrive' ? TICK_PITCH.wide : TICK_PITCH.narrow))
     .filter(
       (tick) =>
         (decimalCount > 0 || Number.isInteger(tick)) &&
         scaleX(tick) > TICK_LABEL_HALF_WIDTH &&
         scaleX(tick) < width - TICK_LABEL_HALF_WIDTH,
     );
+
+  function formatTick(tick: number): string {
+    if (unit === '%') {
+      return `${tick}%`;
+    }
+    return unit === 'ms' && tick === ticks.at(-1) ? formatScore(test, tick) : formatInteger(tick);
+  }
+
   return (
     <G>
       <Line x1={0} x2={width} y1={BASELINE_Y} y2={BASELINE_Y} stroke={palette.border} />
@@ -48,7 +57,7 @@ function Axis({ test, scaleX, width }: { test: TestId; scaleX: Scale; width: num
         <G key={tick}>
           <Line x1={scaleX(tick)} x2={scaleX(tick)} y1={BASELINE_Y} y2={BASELINE_Y + 4} stroke={palette.border} />
           <ChartLabel x={scaleX(tick)} y={DISTRIBUTION_CHART_HEIGHT - 4}>
-            {unit === '%' ? `${tick}%` : formatInteger(tick)}
+            {formatTick(tick)}
           </ChartLabel>
         </G>
       ))}
@@ -111,7 +120,7 @@ export function DistributionChart({
             (point) => scaleX(point.score),
             BASELINE_Y,
             (point) => scaleY(point.density),
-          ).curve(curveMonotoneX);
+          ).curve(curveCatmullRom);
           const areaPath = createArea(points) ?? '';
           const markerX = scaleX(score);
           const worseRange = getScoreScale(test).higherIsBetter ? { x: 0, width: markerX } : { x: markerX, width };

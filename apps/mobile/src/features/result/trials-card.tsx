@@ -40,7 +40,7 @@ export function TrialsCard({ run }: { run: StoredRun }): ReactElement {
       <View style={styles.quality}>
         <Activity color={palette.mutedText} size={SIZE.smallIcon} />
         <Text variant="caption" isMuted style={styles.qualityText}>
-          {`Measured at ${formatInteger(run.refreshRateHz)} Hz · ${droppedFrames}`}
+          {`${formatInteger(run.refreshRateHz)} Hz · ${droppedFrames}`}
         </Text>
       </View>
     </Card>

@@ -1,3 +1,4 @@
+import { DISCLAIMER } from '@benchmark/contracts';
 import { usePreventRemove } from '@react-navigation/native';
 import Activity from 'lucide-react-native/icons/activity';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -16,7 +17,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services-context';
 import { useDeleteAllData } from '../../session/use-delete-all-data';
 import { useSettings } from '../../session/use-settings';
-import { DISCLAIMER } from '../../text/test-descriptions';
 import { SPACING } from '../../theme/tokens';
 import { DeletionScreen } from './deletion-screen';
 import { DELETE_ALL_CONFIRMATION, DELETION_FAILURE_TITLES } from './deletion-texts';
