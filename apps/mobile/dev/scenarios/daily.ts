@@ -26,7 +26,7 @@ function createPathScenario(name: string, ageInDays: number): Scenario {
       const run = createDailyRun(context, ageInDays);
       return { runs: [run], routes: [{ name: 'Result', params: { runId: run.id } }] };
     },
-    actions: [{ scrollTo: 'Copy' }],
+    actions: [{ scrollTo: 'Your path' }],
   };
 }
 
@@ -37,7 +37,6 @@ export const DAILY_SCENARIOS: Scenario[] = [
     prepare: (context) => ({ routes: INTRO_ROUTES, seenSeeds: [getEarlierDaily(context, 0).seed] }),
   },
   { name: 'daily-intro-practice', prepare: prepareWeekOfDailies },
-  { name: 'daily-intro-last-seven', prepare: prepareWeekOfDailies, actions: [{ scrollTo: '8 Mar' }] },
   createPathScenario('daily-path-scan', 0),
   createPathScenario('daily-path-filter', 1),
 ];

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACING } from '../theme/tokens';
+import { useScreenMetrics } from '../theme/use-screen-metrics';
 import { Text } from './text';
 import { TintedCard } from './tinted-card';
 
@@ -16,6 +17,7 @@ interface HeadlineCardProps {
 
 /** States the terms of a daily or challenge run at the top of its intro. */
 export function HeadlineCard({ hue, icon: Icon, label, title, message }: HeadlineCardProps): ReactElement {
+  const { isNarrow } = useScreenMetrics();
   return (
     <TintedCard hue={hue} style={styles.card}>
       <View style={styles.labelRow}>
@@ -24,7 +26,7 @@ export function HeadlineCard({ hue, icon: Icon, label, title, message }: Headlin
           {label}
         </Text>
       </View>
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant={isNarrow ? 'body' : 'heading'} weight="semibold">
         {title}
       </Text>
       <Text variant="caption" isMuted>

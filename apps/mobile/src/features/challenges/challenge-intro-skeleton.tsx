@@ -4,12 +4,14 @@ import { ScrollScreen } from '../../components/screen';
 import { ScreenHeader } from '../../components/screen-header';
 import { Skeleton } from '../../components/skeleton';
 import { RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../theme/tokens';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 
 const HEADLINE_HEIGHT = 122;
-const DEMO_HEIGHT = 200;
+const DEMO_HEIGHT_RATIO = 0.28;
 const DETAILS_HEIGHT = 136;
 
 export function ChallengeIntroSkeleton(): ReactElement {
+  const { height } = useScreenMetrics();
   return (
     <ScrollScreen
       header={<ScreenHeader title="Challenge" />}
@@ -22,7 +24,7 @@ export function ChallengeIntroSkeleton(): ReactElement {
     >
       <View accessible role="progressbar" aria-label="Loading the challenge" style={styles.column}>
         <Skeleton height={HEADLINE_HEIGHT} radius={RADIUS.card} />
-        <Skeleton height={DEMO_HEIGHT} radius={RADIUS.card} />
+        <Skeleton height={height * DEMO_HEIGHT_RATIO} radius={RADIUS.card} />
         <Skeleton width="55%" height={TEXT_STYLES.title.lineHeight} />
         <Skeleton height={TEXT_STYLES.body.fontSize} />
         <Skeleton width="80%" height={TEXT_STYLES.body.fontSize} />

@@ -1,5 +1,7 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/notice';
 import { Reveal } from '../../components/reveal';
 import { RunStatusChip } from '../../components/run-status-chip';
 import { TestIcon } from '../../components/test-icon';
@@ -16,6 +18,7 @@ import { useOpponent } from './use-opponent';
 
 const ICON_SIZE = 64;
 const NARROW_ICON_SIZE = 40;
+const MAX_LARGE_TITLE_LENGTH = 18;
 const CARD_STAGGER_MS = 100;
 
 /** The verdict, both scores and the run's trials, as the children of a `ScrollScreen`. */
@@ -32,7 +35,12 @@ export function HeadToHeadReport({ run, challengeId }: { run: StoredRun; challen
     <>
       <Reveal delayMs={0} style={styles.summary}>
         <TestIcon test={run.test} size={isNarrow ? NARROW_ICON_SIZE : ICON_SIZE} />
-        <Text role="heading" variant={isNarrow ? 'heading' : 'title'} isCentered>
+        <Text
+          role="heading"
+          variant={isNarrow || summary.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          isCentered
+          style={styles.title}
+        >
           {summary.title}
         </Text>
         <Text variant={isNarrow ? 'caption' : 'callout'} isMuted isCentered>
@@ -58,6 +66,13 @@ export function HeadToHeadReport({ run, challengeId }: { run: StoredRun; challen
           </View>
         )}
       </Reveal>
+      {run.mode === 'practice' && (
+        <Notice
+          icon={Repeat}
+          title="This run stays on your phone"
+          message="Only a first run on a board that you haven’t seen counts."
+        />
+      )}
       <Reveal delayMs={2 * CARD_STAGGER_MS}>
         <TrialsCard run={run} />
       </Reveal>
@@ -67,6 +82,7 @@ export function HeadToHeadReport({ run, challengeId }: { run: StoredRun; challen
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: SPACING.tiny, paddingBottom: SPACING.tiny },
+  title: { alignSelf: 'stretch' },
   status: { flexDirection: 'row', marginTop: SPACING.tiny },
   scores: { gap: SPACING.gap },
   row: { flexDirection: 'row' },

@@ -1,3 +1,4 @@
+import type { TestId } from '@benchmark/engine';
 import type { RunSummary } from '../../database/stored-run';
 import { formatScoreDifference } from '../../text/numbers';
 import { TEST_DESCRIPTIONS } from '../../text/test-descriptions';
@@ -15,6 +16,12 @@ interface HeadToHeadSummary {
   verdict: Verdict | null;
 }
 
+/** `score` belongs to the player whom the title is about. */
+function formatComparison(test: TestId, score: number, otherScore: number): string {
+  const difference = score === otherScore ? 'same score' : formatScoreDifference(test, score, otherScore);
+  return `${TEST_DESCRIPTIONS[test].name} · same board · ${difference}`;
+}
+
 /** `opponent` is null if the sender's score is unavailable. */
 export function summarizeHeadToHead(run: RunSummary, opponent: Opponent | null): HeadToHeadSummary {
   const testName = TEST_DESCRIPTIONS[run.test].name;
@@ -29,14 +36,15 @@ export function summarizeHeadToHead(run: RunSummary, opponent: Opponent | null):
     };
   }
   const verdict = getVerdict(run.test, run.score, opponent.score);
-  const difference = verdict === 'tie' ? 'same score' : formatScoreDifference(run.test, run.score, opponent.score);
-  const subtitle = `${testName} · same board · ${difference}`;
+  const subtitle = formatComparison(run.test, run.score, opponent.score);
   if (run.mode === 'practice') {
     return { title: 'Practice run', subtitle, verdict: null };
   }
   if (run.status === 'rejected') {
     return { title: 'Not counted', subtitle, verdict: null };
   }
-  const titles = { win: 'You win', loss: `${opponent.name} wins`, tie: 'Tie' };
-  return { title: titles[verdict], subtitle, verdict };
+  if (verdict === 'loss') {
+    return { title: `${opponent.name} wins`, subtitle: formatComparison(run.test, opponent.score, run.score), verdict };
+  }
+  return { title: verdict === 'win' ? 'You win' : 'Tie', subtitle, verdict };
 }

@@ -25,7 +25,7 @@ export function ReceivedChallengeList(): ReactElement | null {
           icon={Inbox}
           hue={palette.testHues.scan}
           title="No challenges received"
-          message="Open a friend’s link, or enter its code. Each challenge that you open is kept here."
+          message="Open a friend’s link, or enter its code. The ones you open are kept here."
         />
       }
       contentContainerStyle={listStyles.content}

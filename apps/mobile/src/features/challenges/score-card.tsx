@@ -31,7 +31,7 @@ export function ScoreCard({ name, test, score, isWinner }: ScoreCardProps): Reac
   const content = (
     <>
       <View style={styles.nameRow}>
-        <Text variant="callout" weight="medium" numberOfLines={2} style={styles.name}>
+        <Text variant="callout" weight="medium" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
         {isWinner && <Crown color={hue} size={SIZE.icon} />}

@@ -73,10 +73,13 @@ export function SentChallengeCard({ challenge, unseenCount, now }: SentChallenge
         <TestIcon test={test} size={ICON_SIZE} />
         <View style={styles.texts}>
           <Text role="heading" weight="semibold">
-            {testName} · {formatScore(test, challenge.creatorScore)}
+            {testName}
+          </Text>
+          <Text variant="callout" weight="medium">
+            You: {formatScore(test, challenge.creatorScore)}
           </Text>
           <Text variant="caption" isMuted>
-            {formatDay(new Date(challenge.createdAt), now)} · {isExpired ? 'Link expired' : `Code ${challenge.id}`}
+            {formatDay(new Date(challenge.createdAt), now)} · {isExpired ? 'Link expired' : challenge.id}
           </Text>
         </View>
         {!isExpired && (

@@ -16,7 +16,7 @@ import { usePalette } from '../../theme/use-palette';
 import { listStyles } from './list-styles';
 import { SentChallengeCard } from './sent-challenge-card';
 
-const SKELETON_CARD_HEIGHT = 136;
+const SKELETON_CARD_HEIGHT = 132;
 
 function EmptySentList({ sentChallenges }: { sentChallenges: SentChallenges }): ReactElement {
   const palette = usePalette();
@@ -53,7 +53,7 @@ function EmptySentList({ sentChallenges }: { sentChallenges: SentChallenges }): 
       icon={Send}
       hue={palette.testHues.visual}
       title="No challenges sent"
-      message="Take a test, then tap “Challenge a friend”. They play the same board, and their result shows here."
+      message="Take a test, then tap “Challenge a friend”. Their result on the same board will show here."
     />
   );
 }

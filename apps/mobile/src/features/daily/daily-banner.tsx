@@ -21,7 +21,6 @@ import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { formatTimeUntilNextDaily } from './daily-text';
 
 const ICON_SIZE = 56;
-const NARROW_ICON_SIZE = 40;
 const BUTTON_WIDTH = 112;
 
 function AttemptStatus({ attempt }: { attempt: Attempt | undefined }): ReactElement {
@@ -64,7 +63,7 @@ export function DailyBanner(): ReactElement {
           </Text>
           <AttemptStatus attempt={attempt} />
         </View>
-        {!hasLargeText && <TestIcon test={test} size={isNarrow ? NARROW_ICON_SIZE : ICON_SIZE} />}
+        {!isNarrow && !hasLargeText && <TestIcon test={test} size={ICON_SIZE} />}
       </View>
       <View style={hasLargeText ? styles.column : styles.row}>
         {attempt === undefined ? (
@@ -79,7 +78,7 @@ export function DailyBanner(): ReactElement {
           />
         )}
         <Text variant="caption" isMuted isTabular style={!hasLargeText && styles.countdown}>
-          New board in {formatTimeUntilNextDaily(now)}
+          {['New board in', formatTimeUntilNextDaily(now)].join(isNarrow ? '\n' : ' ')}
         </Text>
       </View>
     </TintedCard>

@@ -37,13 +37,13 @@ function describeAttempt(attempt: Attempt, hasSeenBoard: boolean): { title: stri
     return {
       title: 'Your attempt is still open',
       message:
-        'You’ve already seen this board. Your score will be listed in Daily as restarted, and won’t count towards your best or the other rankings.',
+        'You’ve seen this board, so your score will be marked “restarted”. It ranks only in Daily, and can’t be your best.',
     };
   }
   return {
     title: 'One board, one attempt',
     message:
-      'If you quit or are interrupted, you can start again. That score is listed in Daily as restarted, and doesn’t count towards your best or the other rankings.',
+      'If you quit or are interrupted you can start again, but that score is marked “restarted” and ranks only in Daily.',
   };
 }
 
@@ -103,9 +103,10 @@ export function DailyIntroScreen({ navigation }: ScreenProps<'DailyIntro'>): Rea
         label={`New board in ${formatTimeUntilNextDaily(now)}`}
         {...describeAttempt(attempt, hasSeenBoard)}
       />
+      {isPractice && <RecentDailies today={date} />}
       <BoardDemo test={test} />
       <TestSummary test={test} />
-      <RecentDailies today={date} />
+      {!isPractice && <RecentDailies today={date} />}
     </ScrollScreen>
   );
 }

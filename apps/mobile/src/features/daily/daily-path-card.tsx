@@ -30,7 +30,7 @@ export function DailyPathCard({ run }: { run: StoredRun }): ReactElement {
       <CardCaption title="Your path" detail="Speed within this run" />
       <View style={styles.rows}>
         {rows.map((row) => (
-          <PathGridRow key={row.label} row={row} />
+          <PathGridRow key={row.label} row={row} isDense={run.test === 'filter'} />
         ))}
       </View>
       <Button label="Copy" icon={Copy} variant="secondary" isCompact onPress={copyResult} style={styles.button} />

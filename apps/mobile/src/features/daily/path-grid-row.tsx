@@ -8,10 +8,12 @@ import { getTintColor } from '../../theme/colors';
 import { DARK_PALETTE } from '../../theme/palettes';
 import { SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 
 const MARK_SIZE = 20;
-const MARK_ICON_SIZE = 13;
-const LABEL_WIDTH = 64;
+const MARK_ICON_SIZE = 12;
+const LABEL_WIDTH = 66;
+const DENSE_LABEL_WIDTH = 42;
 const SPEED_LABEL_WIDTH = 44;
 
 /** The colours match the shared text's emoji in both palettes. The label beside each is the second cue. */
@@ -26,13 +28,21 @@ function AttemptMark({ isCorrect }: { isCorrect: boolean }): ReactElement {
   const color = isCorrect ? palette.success : palette.danger;
   const Icon = isCorrect ? Check : X;
   return (
-    <View style={[styles.mark, { backgroundColor: getTintColor(palette, color) }]}>
+    <View style={[styles.mark, styles.attemptMark, { backgroundColor: getTintColor(palette, color) }]}>
       <Icon color={color} size={MARK_ICON_SIZE} strokeWidth={2.5} />
     </View>
   );
 }
 
-export function PathGridRow({ row }: { row: PathRow }): ReactElement {
+interface PathGridRowProps {
+  row: PathRow;
+  /** For Filter's rows of ten marks, which shrink to one line where the screen is wide enough. */
+  isDense: boolean;
+}
+
+export function PathGridRow({ row, isDense }: PathGridRowProps): ReactElement {
+  const { isNarrow, hasLargeText } = useScreenMetrics();
+  const mustWrap = isNarrow || hasLargeText;
   const { fontScale } = useWindowDimensions();
   const speedBand = SPEED_BAND_APPEARANCES[row.speedBand];
   const correctCount = row.attempts.filter(Boolean).length;
@@ -40,12 +50,17 @@ export function PathGridRow({ row }: { row: PathRow }): ReactElement {
     <View
       accessible
       aria-label={`${row.label}: ${correctCount} of ${row.attempts.length} correct. Speed: ${speedBand.label}`}
-      style={styles.row}
+      style={[styles.row, isDense && mustWrap && styles.wrappedRow]}
     >
-      <Text variant="caption" isMuted isTabular style={{ minWidth: LABEL_WIDTH * fontScale }}>
+      <Text
+        variant="caption"
+        isMuted
+        isTabular
+        style={{ minWidth: (isDense ? DENSE_LABEL_WIDTH : LABEL_WIDTH) * fontScale }}
+      >
         {row.label}
       </Text>
-      <View style={styles.marks}>
+      <View style={[styles.marks, isDense && !mustWrap && styles.denseMarks]}>
         {row.attempts.map((isCorrect, index) => (
           <AttemptMark key={index} isCorrect={isCorrect} />
         ))}
@@ -62,5 +77,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   marks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny },
   mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 6, alignItems: 'center', justifyContent: 'center' },
+  wrappedRow: { paddingVertical: SPACING.tiny },
+  denseMarks: { flexWrap: 'nowrap', gap: 2 },
+  attemptMark: { flexShrink: 1 },
   speedLabel: { minWidth: SPEED_LABEL_WIDTH, textAlign: 'right' },
 });

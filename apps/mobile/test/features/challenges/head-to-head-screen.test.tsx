@@ -35,6 +35,12 @@ test.each([
   expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
 });
 
+test('states the margin of a loss from the side of the winner', async () => {
+  await renderHeadToHead({ challengeFields: { creatorScore: 221 } });
+
+  expect(await screen.findByText('Reaction Time · same board · 9 ms faster')).toBeOnTheScreen();
+});
+
 test('shows both scores and marks the winner', async () => {
   await renderHeadToHead();
 

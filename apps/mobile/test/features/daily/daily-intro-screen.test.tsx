@@ -1,10 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { FakeServices } from '../../../dev/fakes/fake-services';
 import { createFakeRun } from '../../../dev/fakes/seed-database';
 import { DailyIntroScreen } from '../../../src/features/daily/daily-intro-screen';
-import { renderScreen } from '../../support/render';
+import { flushPromises, renderScreen } from '../../support/render';
+import { renderApp } from '../../support/render-app';
 
 const TODAY = '2027-03-14';
+/** Covers the countdown and the first flash. */
+const PLAY_DURATION_SECONDS = 6;
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 function renderIntroAfterRun(runFields) {
   const services = new FakeServices();
@@ -31,6 +38,23 @@ test('keeps the attempt available after an interrupted run', async () => {
 
   expect(screen.getByRole('heading', { name: 'Your attempt is still open' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Begin' })).toBeOnTheScreen();
+});
+
+test('shows the restart terms after the runner closes on a board that was shown', async () => {
+  const { services } = await renderApp();
+  await userEvent.press(await screen.findByRole('button', { name: 'Play' }));
+  jest.useFakeTimers();
+  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+  await user.press(await screen.findByRole('button', { name: 'Begin' }));
+  for (let second = 0; second < PLAY_DURATION_SECONDS; second += 1) {
+    await flushPromises();
+    await act(() => jest.advanceTimersByTime(1000));
+  }
+
+  await act(() => services.lifecycle.emitInterruption('background'));
+  await user.press(await screen.findByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByRole('heading', { name: 'Your attempt is still open' })).toBeOnTheScreen();
 });
 
 test('offers only practice after the first attempt', async () => {
