@@ -22,8 +22,11 @@ interface SampleSelection {
 }
 
 function listScoresBestFirst(test: TestId): number[] {
-  const scores = createSampleDistribution(test).buckets.flatMap(({ lo, count }) => createArray(count, () => lo));
-  return getScoreScale(test).higherIsBetter ? scores.reverse() : scores;
+  const { higherIsBetter, decimalCount } = getScoreScale(test);
+  const scores = createSampleDistribution(test).buckets.flatMap(({ lo, hi, count }) =>
+    createArray(count, (index) => Number((lo + ((hi - lo) * index) / count).toFixed(decimalCount))),
+  );
+  return higherIsBetter ? scores.reverse() : scores;
 }
 
 function createSampleLeaderboard({ test, period, ownIndex }: SampleSelection, hasLongestValues: boolean): Leaderboard {

@@ -1,9 +1,12 @@
 import { TEST_IDS } from '@benchmark/engine';
 import { ApiError, NetworkError } from '../../src/api/errors';
+import { DELETE_ALL_CONFIRMATION } from '../../src/features/settings/deletion-texts';
+import type { DatabaseFile } from '../../src/services/services';
 import { createSampleRun, KEYBOARD_HEIGHT } from './sample-data';
 import type { Scenario, ScenarioContext, ScenarioSetup } from './scenario';
 
 const NAME_FIELD_LABEL = 'Display name (optional)';
+const EVENT_READ_PATTERN = /^select .*events/i;
 
 function openSettings(): ScenarioSetup {
   return { settings: { refreshRateHz: 120 }, routes: [{ name: 'Settings' }] };
@@ -21,6 +24,19 @@ function openExport(context: ScenarioContext): ScenarioSetup {
   return { runs: TEST_IDS.map((test) => createSampleRun(context, test)), routes: [{ name: 'ExportRuns' }] };
 }
 
+/** Makes each statement that reads events hang, so that an export stays in progress. */
+function suspendEventReads(databaseFile: DatabaseFile): void {
+  const openConnection = databaseFile.open.bind(databaseFile);
+  databaseFile.open = async () => {
+    const { executeSql, close } = await openConnection();
+    return {
+      executeSql: (sql, parameters) =>
+        EVENT_READ_PATTERN.test(sql) ? new Promise(() => undefined) : executeSql(sql, parameters),
+      close,
+    };
+  };
+}
+
 function createDeletionScenario(
   name: string,
   method: 'deleteData' | 'deleteIdentity',
@@ -32,7 +48,7 @@ function createDeletionScenario(
       services.identityClient.failures[method] = failure;
       return openSettings();
     },
-    actions: [{ press: 'Delete all my data' }],
+    actions: [{ press: 'Delete all my data' }, { press: DELETE_ALL_CONFIRMATION.confirmLabel }],
   };
 }
 
@@ -62,13 +78,13 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   ),
   { name: 'settings-measurement', prepare: openMeasurement },
   { name: 'settings-measurement-filter', prepare: openMeasurement, actions: [{ press: 'Filter' }] },
-  { name: 'settings-measurement-latency', prepare: openMeasurement, actions: [{ scrollTo: 'Check this phone' }] },
+  { name: 'settings-measurement-latency', prepare: openMeasurement, actions: [{ scrollTo: 'Run the timing check' }] },
   { name: 'settings-export', prepare: openExport },
   { name: 'settings-export-empty', prepare: () => ({ routes: [{ name: 'ExportRuns' }] }) },
   {
     name: 'settings-export-busy',
     prepare(context) {
-      context.services.sharing.shareFile = () => new Promise(() => undefined);
+      suspendEventReads(context.services.databaseFile);
       return openExport(context);
     },
     actions: [{ press: 'Export CSV' }],
@@ -76,7 +92,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   {
     name: 'settings-export-failed',
     prepare(context) {
-      context.services.sharing.shareFile = () => Promise.reject(new Error('The disk is full'));
+      context.services.databaseFile.failingSqlPattern = EVENT_READ_PATTERN;
       return openExport(context);
     },
     actions: [{ press: 'Export CSV' }],

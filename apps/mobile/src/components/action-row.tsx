@@ -32,7 +32,7 @@ export function ActionRow({
     <>
       <Icon color={isDestructive ? palette.danger : palette.mutedText} size={SIZE.icon} />
       <View style={styles.texts}>
-        <Text weight="medium" color={isDestructive ? palette.danger : palette.text}>
+        <Text weight="medium" color={isDestructive ? palette.danger : palette.text} style={styles.label}>
           {label}
         </Text>
         {value !== undefined && (
@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
   },
+  label: { maxWidth: '100%' },
 });

@@ -24,7 +24,9 @@ interface RunRowProps {
 
 export function RunRow({ run, now, onPress }: RunRowProps): ReactElement {
   const palette = usePalette();
-  const { hasLargeText } = useScreenMetrics();
+  const { isNarrow, hasLargeText } = useScreenMetrics();
+  // The chip then shares the score's line, which leaves the full width to `description`.
+  const isCompact = isNarrow || hasLargeText;
   const time = formatDayAndTime(new Date(run.startedAt), now);
   const boardLabel = getBoardLabel(run);
   const description = boardLabel === null ? time : `${time} · ${boardLabel}`;
@@ -34,15 +36,16 @@ export function RunRow({ run, now, onPress }: RunRowProps): ReactElement {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.content, hasLargeText ? styles.stackedContent : styles.inlineContent]}>
-        <View style={!hasLargeText && styles.content}>
+      <View style={styles.content}>
+        <View style={styles.headline}>
           <ScoreValue test={run.test} score={run.score} variant="heading" isTabular />
-          <Text variant="caption" isMuted>
-            {description}
-          </Text>
+          {isCompact && <RunStatusChip run={run} />}
         </View>
-        <RunStatusChip run={run} />
+        <Text variant="caption" isMuted>
+          {description}
+        </Text>
       </View>
+      {!isCompact && <RunStatusChip run={run} />}
       <ChevronRight color={palette.mutedText} size={SIZE.icon} />
     </Touchable>
   );
@@ -51,7 +54,7 @@ export function RunRow({ run, now, onPress }: RunRowProps): ReactElement {
 export function RunRowSkeleton(): ReactElement {
   return (
     <View style={styles.row}>
-      <View style={[styles.content, styles.stackedContent]}>
+      <View style={[styles.content, styles.skeletonLines]}>
         <Skeleton width="35%" height={SPACING.card} />
         <Skeleton width="50%" height={SPACING.medium} />
       </View>
@@ -69,6 +72,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.small,
   },
   content: { flex: 1 },
-  inlineContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
-  stackedContent: { alignItems: 'flex-start', gap: SPACING.small },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  skeletonLines: { gap: SPACING.small },
 });

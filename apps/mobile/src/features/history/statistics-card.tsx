@@ -1,14 +1,16 @@
 import { getScoreScale, type TestId } from '@benchmark/engine';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { max, median, min } from 'simple-statistics';
 import { Card } from '../../components/card';
+import { Notice } from '../../components/notice';
 import { Statistic, StatisticRow } from '../../components/statistic';
 import { Text } from '../../components/text';
 import type { HistoryStatistics } from '../../queries/history';
 import { useCurrentDate } from '../../services/use-current-date';
 import { formatDay } from '../../text/dates';
-import { formatInteger, formatScoreValue } from '../../text/numbers';
+import { formatCount, formatInteger, formatScoreValue } from '../../text/numbers';
 import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { MIN_TREND_SCORE_COUNT } from './trend';
 import { TrendChart } from './trend-chart';
@@ -46,7 +48,7 @@ function formatMedian(test: TestId, scores: number[]): string {
 }
 
 function formatRange(test: TestId, scores: number[]): string {
-  return `Range ${formatScoreValue(test, min(scores))}–${formatScoreValue(test, max(scores))}`;
+  return `${formatScoreValue(test, min(scores))}–${formatScoreValue(test, max(scores))}`;
 }
 
 export function StatisticsCard({ test, statistics }: { test: TestId; statistics: HistoryStatistics }): ReactElement {
@@ -55,21 +57,21 @@ export function StatisticsCard({ test, statistics }: { test: TestId; statistics:
   const { best, runCount, recentScores, trend } = statistics;
   if (best === null) {
     return (
-      <Card>
-        <Statistic label="Runs">
-          <Quantity value={formatInteger(runCount)} detail="None ranked yet" isCompact={isNarrow} />
-        </Statistic>
-        <Text variant="callout" isMuted>
-          Practice, challenge, restarted and rejected runs don’t count towards your best or your trend.
-        </Text>
-      </Card>
+      <Notice
+        icon={Info}
+        title={`${formatCount(runCount, 'run')}, none ranked yet`}
+        message="Practice, challenge, restarted and rejected runs don’t count towards your best or your trend."
+      />
     );
   }
 
   const { unit } = getScoreScale(test);
   const medianValue = formatMedian(test, recentScores);
   const hasRange = recentScores.length > 1;
-  const isCompact = isNarrow || medianValue.length > MAX_TITLE_VALUE_LENGTH;
+  const range = formatRange(test, recentScores);
+  const hasLongValues = medianValue.length > MAX_TITLE_VALUE_LENGTH;
+  const isCompact = isNarrow || hasLongValues;
+  const rangeDetail = isNarrow && hasLongValues ? range : `Range ${range}`;
   return (
     <Card>
       <StatisticRow>
@@ -82,12 +84,7 @@ export function StatisticsCard({ test, statistics }: { test: TestId; statistics:
           />
         </Statistic>
         <Statistic label={hasRange ? `Last ${recentScores.length}, median` : 'Median'}>
-          <Quantity
-            value={medianValue}
-            unit={unit}
-            detail={hasRange ? formatRange(test, recentScores) : undefined}
-            isCompact={isCompact}
-          />
+          <Quantity value={medianValue} unit={unit} detail={hasRange ? rangeDetail : undefined} isCompact={isCompact} />
         </Statistic>
         <Statistic label="Runs">
           <Quantity value={formatInteger(runCount)} isCompact={isCompact} />

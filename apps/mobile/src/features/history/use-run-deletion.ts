@@ -21,21 +21,34 @@ function getConsequences({ mode, status }: RunSummary): string {
 /** Deletes the run `runId` after a confirmation, then leaves the current screen. */
 export function useRunDeletion(runId: string): RunDeletion {
   const navigation = useRootNavigation();
-  const { dialogs } = useServices();
-  const { mutate, isPending, isError } = useDeleteRun();
+  const { dialogs, toast } = useServices();
+  const { mutateAsync, isPending, isError } = useDeleteRun();
 
-  function deleteRun(): void {
-    mutate(runId, { onSuccess: () => navigation.goBack() });
-  }
-
-  function confirmDeletion(run: RunSummary): void {
-    const message = `${getConsequences(run)} This can’t be undone.`;
-    void dialogs.confirm({ title: 'Delete this run?', message, confirmLabel: 'Delete' }).then((isConfirmed) => {
-      if (isConfirmed) {
-        deleteRun();
+  // The player can leave the screen before the server responds, so both outcomes check the focus.
+  async function deleteRun(): Promise<void> {
+    try {
+      await mutateAsync(runId);
+      if (navigation.isFocused()) {
+        navigation.goBack();
       }
-    });
+    } catch {
+      if (!navigation.isFocused()) {
+        toast.show('Couldn’t delete the run');
+      }
+    }
   }
 
-  return { confirmDeletion, retryDeletion: deleteRun, isDeleting: isPending, hasFailed: isError };
+  async function confirmDeletion(run: RunSummary): Promise<void> {
+    const message = `${getConsequences(run)} This can’t be undone.`;
+    if (await dialogs.confirm({ title: 'Delete this run?', message, confirmLabel: 'Delete' })) {
+      await deleteRun();
+    }
+  }
+
+  return {
+    confirmDeletion: (run) => void confirmDeletion(run),
+    retryDeletion: () => void deleteRun(),
+    isDeleting: isPending,
+    hasFailed: isError,
+  };
 }

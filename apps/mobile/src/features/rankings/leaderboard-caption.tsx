@@ -10,12 +10,12 @@ import { useCurrentDate } from '../../services/use-current-date';
 import { formatDayAndTime } from '../../text/dates';
 import { formatCount } from '../../text/numbers';
 import { SPACING } from '../../theme/tokens';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { PERIOD_TEXTS } from './period-texts';
 
 interface LeaderboardCaptionProps {
   period: LeaderboardPeriod;
   leaderboard: CachedResource<Leaderboard>;
-  onRetry: () => void;
 }
 
 function formatFetchTime(fetchedAt: Date, now: Date): string {
@@ -23,9 +23,10 @@ function formatFetchTime(fetchedAt: Date, now: Date): string {
 }
 
 /** Says what the list holds and how current it is. */
-export function LeaderboardCaption({ period, leaderboard, onRetry }: LeaderboardCaptionProps): ReactElement {
+export function LeaderboardCaption({ period, leaderboard }: LeaderboardCaptionProps): ReactElement {
   const now = useCurrentDate();
-  const { data, fetchedAt, hasFailed } = leaderboard;
+  const { isNarrow } = useScreenMetrics();
+  const { data, fetchedAt, hasFailed, isFetching, refetch } = leaderboard;
   const { scope } = PERIOD_TEXTS[period];
   return (
     <View style={styles.container}>
@@ -34,13 +35,13 @@ export function LeaderboardCaption({ period, leaderboard, onRetry }: Leaderboard
           icon={CloudOff}
           title="Showing saved rankings"
           message={`Updated: ${formatDayAndTime(fetchedAt, now)}`}
-          action={{ label: 'Retry', onPress: onRetry }}
+          action={{ label: isFetching ? 'Retrying…' : 'Retry', onPress: () => void refetch() }}
         />
       )}
       <View style={styles.caption}>
         <CardCaption
           title={data === undefined ? scope : `${scope} · ${formatCount(data.playerCount, 'player')}`}
-          detail={hasFailed || fetchedAt === null ? undefined : formatFetchTime(fetchedAt, now)}
+          detail={isNarrow || hasFailed || fetchedAt === null ? undefined : formatFetchTime(fetchedAt, now)}
         />
       </View>
     </View>

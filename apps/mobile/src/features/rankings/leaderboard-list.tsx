@@ -2,13 +2,13 @@ import type { Leaderboard } from '@benchmark/contracts';
 import { createArray } from '@benchmark/engine';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ListCell } from '../../components/list-cell';
 import { MessageState } from '../../components/message-state';
 import { RowGroup } from '../../components/row-group';
+import { useRefreshControl } from '../../components/use-refresh-control';
 import type { CachedResource } from '../../queries/cached-resource';
-import { useServices } from '../../services/services-context';
 import { getTintColor } from '../../theme/colors';
 import { SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
@@ -42,7 +42,7 @@ function EmptyList({ test, period, leaderboard }: LeaderboardListProps): ReactEl
       <MessageState
         icon={CloudOff}
         title="Rankings unavailable"
-        message="The server can’t be reached. The tests still work, and your runs are sent when it can."
+        message="The server can’t be reached. The tests still work, and your runs will sync later."
       />
     );
   }
@@ -58,16 +58,9 @@ function EmptyList({ test, period, leaderboard }: LeaderboardListProps): ReactEl
 
 export function LeaderboardList({ test, period, leaderboard }: LeaderboardListProps): ReactElement {
   const palette = usePalette();
-  const { RefreshControl } = useServices();
-  // Separate from `isFetching`: on iOS, showing the control for a background fetch would shift the list.
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(leaderboard.refetch);
   const entries = leaderboard.data?.entries ?? [];
   const hasCaption = leaderboard.isLoading || leaderboard.data !== undefined;
-
-  function refreshLeaderboard(): void {
-    setIsRefreshing(true);
-    void leaderboard.refetch().finally(() => setIsRefreshing(false));
-  }
 
   return (
     <FlatList
@@ -83,15 +76,9 @@ export function LeaderboardList({ test, period, leaderboard }: LeaderboardListPr
           <EntryRow entry={entry} />
         </ListCell>
       )}
-      ListHeaderComponent={
-        hasCaption ? (
-          <LeaderboardCaption period={period} leaderboard={leaderboard} onRetry={refreshLeaderboard} />
-        ) : undefined
-      }
+      ListHeaderComponent={hasCaption ? <LeaderboardCaption period={period} leaderboard={leaderboard} /> : undefined}
       ListEmptyComponent={<EmptyList test={test} period={period} leaderboard={leaderboard} />}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refreshLeaderboard} tintColor={palette.mutedText} />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,6 +1,5 @@
 import { LEADERBOARD_PERIODS } from '@benchmark/contracts';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/screen';
 import { ScreenHeader } from '../../components/screen-header';
@@ -8,6 +7,7 @@ import { SegmentedControl } from '../../components/segmented-control';
 import { TestTabs } from '../../components/test-tabs';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLeaderboard } from '../../queries/rankings';
+import { useRefetchOnFocus } from '../../queries/use-refetch-on-focus';
 import { SPACING } from '../../theme/tokens';
 import { LeaderboardList } from './leaderboard-list';
 import { PERIOD_TEXTS } from './period-texts';
@@ -19,8 +19,7 @@ const PERIOD_OPTIONS = LEADERBOARD_PERIODS.map((value) => ({ value, label: PERIO
 export function RankingsScreen(props: ScreenProps<'Rankings'>): ReactElement {
   const { test, period, selectTest, selectPeriod } = useRankingsSelection(props);
   const leaderboard = useLeaderboard(test, period);
-  const { refetch } = leaderboard;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useRefetchOnFocus(leaderboard.refetch);
 
   return (
     <Screen

@@ -14,7 +14,7 @@ const STATE_APPEARANCES = {
   deleting: {
     icon: Trash,
     title: 'Deleting your data',
-    message: 'Your runs, your name and your identity are being removed from the server, then from this phone.',
+    message: 'Everything is being removed from the server first, then from this phone.',
   },
   interrupted: {
     icon: Trash,

@@ -13,8 +13,8 @@ import { usePalette } from '../../theme/use-palette';
 const ICON_SIZE = 24;
 
 const FORMAT_APPEARANCES = {
-  csv: { icon: FileSpreadsheet, name: 'CSV', description: 'A row for each trial. Opens in a spreadsheet.' },
-  json: { icon: FileBraces, name: 'JSON', description: 'Every tap and stimulus, with its timestamp.' },
+  csv: { icon: FileSpreadsheet, name: 'CSV', description: 'A row for each trial, for spreadsheets.' },
+  json: { icon: FileBraces, name: 'JSON', description: 'Every tap and stimulus, with its time.' },
 };
 
 interface ExportFormatOptionProps {

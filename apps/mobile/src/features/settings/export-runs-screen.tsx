@@ -5,10 +5,12 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
+import { Illustration } from '../../components/illustration';
 import { MessageState } from '../../components/message-state';
 import { Notice } from '../../components/notice';
 import { ScrollScreen } from '../../components/screen';
 import { ScreenHeader } from '../../components/screen-header';
+import { Text } from '../../components/text';
 import type { ExportFormat } from '../../export/export-file';
 import { useExportRuns } from '../../export/use-export-runs';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,12 +18,14 @@ import { useTotalRunCount } from '../../queries/history';
 import { formatCount } from '../../text/numbers';
 import { SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { ExportFormatOption } from './export-format-option';
 
 const EXPORT_FORMATS: ExportFormat[] = ['csv', 'json'];
 
 export function ExportRunsScreen({ navigation }: ScreenProps<'ExportRuns'>): ReactElement {
   const palette = usePalette();
+  const { isNarrow } = useScreenMetrics();
   const runCount = useTotalRunCount().data;
   const runExport = useExportRuns();
   const [selectedFormat, setSelectedFormat] = useState<ExportFormat>('csv');
@@ -66,12 +70,15 @@ export function ExportRunsScreen({ navigation }: ScreenProps<'ExportRuns'>): Rea
         </>
       }
     >
-      <MessageState
-        icon={Download}
-        hue={palette.success}
-        title={`${formatCount(runCount, 'run')} on this phone`}
-        message="The file is made on this phone, and goes only where you send it."
-      />
+      <View style={styles.summary}>
+        {!isNarrow && <Illustration icon={Download} hue={palette.success} />}
+        <Text role="heading" variant="heading" isCentered>
+          {formatCount(runCount, 'run')} on this phone
+        </Text>
+        <Text variant="callout" isMuted isCentered>
+          The file is made on this phone, and goes only where you send it.
+        </Text>
+      </View>
       <View role="radiogroup" aria-label="File format" style={styles.options}>
         {EXPORT_FORMATS.map((format) => (
           <ExportFormatOption
@@ -87,5 +94,12 @@ export function ExportRunsScreen({ navigation }: ScreenProps<'ExportRuns'>): Rea
 }
 
 const styles = StyleSheet.create({
+  summary: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.medium,
+    padding: SPACING.margin,
+  },
   options: { gap: SPACING.gap },
 });

@@ -47,8 +47,10 @@ export function Preferences(): ReactElement {
           icon={Vibrate}
           label="Haptics"
           accessory={
+            // Unlike `View`, `Switch` does not translate `aria-label` for the native view.
             <Switch
-              aria-label="Haptics"
+              accessible
+              accessibilityLabel="Haptics"
               value={haptics}
               onValueChange={(isEnabled) => settingsUpdate.mutate({ haptics: isEnabled })}
               trackColor={{ false: palette.mutedText, true: palette.success }}

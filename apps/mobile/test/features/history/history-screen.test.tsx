@@ -1,7 +1,9 @@
+import { createRecallPlayer, playScoredRun } from '@benchmark/engine/simulation';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FakeServices } from '../../../dev/fakes/fake-services';
 import { createFakeRun } from '../../../dev/fakes/seed-database';
 import { HistoryScreen } from '../../../src/features/history/history-screen';
+import { LOCAL_QUERY_KEY } from '../../../src/queries/query-client';
 import { flushPromises, renderScreen } from '../../support/render';
 
 /** `scores` are Reaction Time scores, oldest first. */
@@ -14,6 +16,11 @@ async function renderHistory(scores, fields = {}) {
   const view = await renderScreen('History', HistoryScreen, { services, runs });
   await flushPromises();
   return { ...view, runs };
+}
+
+function createVisualRun(services, score) {
+  const run = createFakeRun(services, { test: 'visual' });
+  return { ...run, ...playScoredRun({ test: 'visual', seed: run.seed, player: createRecallPlayer(score) }) };
 }
 
 function getListedScores() {
@@ -39,6 +46,16 @@ describe('list', () => {
     expect(getListedScores().length).toBeLessThan(20);
   });
 
+  test('reads the next page at the end of the list', async () => {
+    const { session } = await renderHistory(Array(60).fill(250));
+
+    await fireEvent(screen.getByText('Newest first'), 'endReached');
+    await flushPromises();
+
+    const { pages } = session.queryClient.getQueryData([LOCAL_QUERY_KEY, 'history', 'reaction']);
+    expect(pages.map((page) => page.runs.length)).toEqual([50, 10]);
+  });
+
   test('opens the detail of a run', async () => {
     const { navigation, runs } = await renderHistory([250, 210]);
 
@@ -61,6 +78,15 @@ describe('statistics', () => {
     expect(screen.getByText(label).parent).toHaveTextContent(expectedText);
   });
 
+  test('keeps the half in the median of two counts', async () => {
+    const services = new FakeServices();
+    const runs = [7, 8].map((score) => createVisualRun(services, score));
+
+    await renderScreen('History', HistoryScreen, { services, runs });
+
+    expect(await screen.findByText('7.5')).toBeOnTheScreen();
+  });
+
   test('summarises the trend chart in text', async () => {
     await renderHistory(SCORES);
 
@@ -70,7 +96,7 @@ describe('statistics', () => {
   test('shows no best while no run is ranked', async () => {
     await renderHistory([250], { mode: 'practice' });
 
-    expect(screen.getByText('None ranked yet')).toBeOnTheScreen();
+    expect(screen.getByText('1 run, none ranked yet')).toBeOnTheScreen();
   });
 });
 

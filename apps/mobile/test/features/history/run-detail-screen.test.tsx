@@ -4,7 +4,7 @@ import { createFakeRun } from '../../../dev/fakes/seed-database';
 import { NetworkError } from '../../../src/api/errors';
 import { RunDetailScreen } from '../../../src/features/history/run-detail-screen';
 import { pressButton } from '../../support/press-button';
-import { renderScreen } from '../../support/render';
+import { flushPromises, renderScreen } from '../../support/render';
 import { renderApp } from '../../support/render-app';
 
 function renderRunDetail(fields = {}) {
@@ -78,6 +78,19 @@ describe('deletion', () => {
     await pressButton('Delete run');
 
     expect(screen.getByText('Couldn’t reach server — try again')).toBeOnTheScreen();
+  });
+
+  test('reports a failure in a toast after the screen was left', async () => {
+    const { services } = await renderRunDetail();
+    const response = Promise.withResolvers();
+    jest.spyOn(services.apiClient, 'deleteRun').mockReturnValue(response.promise);
+    await pressButton('Delete run');
+    await pressButton('Back');
+
+    response.reject(new NetworkError());
+    await flushPromises();
+
+    expect(services.toast.titles).toEqual(['Couldn’t delete the run']);
   });
 
   test('completes through Retry after a failure', async () => {

@@ -4,7 +4,7 @@ import { FAKE_CURRENT_TIME } from '../../../dev/fakes/fake-device';
 import { FakeServices } from '../../../dev/fakes/fake-services';
 
 function FakeRefreshControl({ onRefresh }) {
-  return <Button title="Pull to refresh" onPress={onRefresh} />;
+  return <Button title="Refresh" accessibilityLabel="Pull to refresh" onPress={onRefresh} />;
 }
 
 export function createEntry(fields = {}) {

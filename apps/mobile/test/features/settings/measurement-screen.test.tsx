@@ -14,7 +14,7 @@ test('shows the formula of the selected test', async () => {
 test.each([
   ['who the percentile compares against', /whose latest ranked run/],
   ['what Verified does not prove', /That a person played/],
-  ['the device latency', /35 to 140 ms/],
+  ['the device latency', /35–140 ms/],
 ])('states %s', async (_, expectedText) => {
   await renderScreen('Measurement', MeasurementScreen);
 
@@ -24,7 +24,7 @@ test.each([
 test('opens the timing check', async () => {
   const { navigation } = await renderScreen('Measurement', MeasurementScreen);
 
-  await pressButton('Check this phone’s timing');
+  await pressButton('Run the timing check');
 
   expect(navigation.getCurrentRoute().name).toBe('TimingCheck');
 });

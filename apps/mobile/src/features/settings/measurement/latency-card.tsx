@@ -48,7 +48,7 @@ export function LatencyCard({ hue }: { hue: string }): ReactElement {
   return (
     <Card>
       <Text role="heading" variant="heading">
-        A phone adds 35 to 140 ms
+        Phones add 35–140 ms
       </Text>
       <LatencyDiagram hue={hue} />
       <Text variant="callout" isMuted>

@@ -34,11 +34,7 @@ export function MeasurementScreen({ navigation }: ScreenProps<'Measurement'>): R
       <SectionLabel>Device latency</SectionLabel>
       <LatencyCard hue={hue} />
       <RowGroup>
-        <ActionRow
-          icon={Activity}
-          label="Check this phone’s timing"
-          onPress={() => navigation.navigate('TimingCheck')}
-        />
+        <ActionRow icon={Activity} label="Run the timing check" onPress={() => navigation.navigate('TimingCheck')} />
       </RowGroup>
     </ScrollScreen>
   );

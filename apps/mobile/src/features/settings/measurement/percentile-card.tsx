@@ -53,9 +53,10 @@ export function PercentileCard({ hue }: { hue: string }): ReactElement {
       </Text>
       <PercentileDiagram hue={hue} />
       <Text variant="callout" isMuted>
-        It is the share of players whose latest ranked run is worse than your score, so each player counts once. It
-        appears from {MIN_DISTRIBUTION_ENTRY_COUNT} players. They are this app’s players, not the general population.
-        Rankings list each player’s best instead.
+        The share of players whose latest ranked run is worse than your score. Rankings list each player’s best instead.
+      </Text>
+      <Text variant="caption" isMuted>
+        Shown from {MIN_DISTRIBUTION_ENTRY_COUNT} players. They are this app’s players, not the general population.
       </Text>
     </Card>
   );
