@@ -63,14 +63,14 @@ export class FakeDatabaseFile implements DatabaseFile {
         const result = executeStatement(database, sql, parameters);
         isInTransaction = sql.startsWith('begin') || (isInTransaction && sql !== 'commit' && sql !== 'rollback');
         if (this.onChange && !isInTransaction && (sql === 'commit' || WRITE_PATTERN.test(sql))) {
-          const bytes = database.export();
-          // `export` reopens the database, which resets the pragmas of the connection.
-          database.run('pragma foreign_keys = on; pragma secure_delete = on');
-          await this.onChange(bytes);
+          await this.onChange(database.export());
         }
         return result;
       },
       close: () => {
+        if (isInTransaction) {
+          database.run('rollback');
+        }
         this.bytes = database.export();
         database.close();
         return Promise.resolve();

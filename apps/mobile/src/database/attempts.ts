@@ -8,8 +8,12 @@ export type Attempt = { status: 'none' } | { status: 'played'; run: RunSummary }
 /** Reads the attempts of `boardIds` (daily dates or challenge ids), and returns a lookup over them. */
 export async function loadAttempts(database: Database, boardIds: string[]): Promise<(boardId: string) => Attempt> {
   const attempts = await database.selectFrom('attempts').selectAll().where('boardId', 'in', boardIds).execute();
-  const runIds = attempts.flatMap((attempt) => attempt.firstRunId ?? []);
-  const runRows = await database.selectFrom('runs').selectAll().where('id', 'in', runIds).execute();
+  const runRows = await database
+    .selectFrom('attempts')
+    .innerJoin('runs', 'id', 'firstRunId')
+    .selectAll('runs')
+    .where('boardId', 'in', boardIds)
+    .execute();
   return (boardId) => {
     const attempt = attempts.find((candidate) => candidate.boardId === boardId);
     if (attempt === undefined) {

@@ -9,6 +9,9 @@ export type ExportFormat = 'csv' | 'json';
 
 const CSV_LINE_BREAK = '\r\n';
 
+/** The default pattern of Papa Parse does not match a formula that contains a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
 /** Reads one page at a time, so that only the serialised text of all runs is in memory at once. Oldest first. */
 async function serializeRuns(database: Database, serializeRun: (run: StoredRun) => string): Promise<string[]> {
   const texts: string[] = [];
@@ -23,7 +26,7 @@ async function serializeRuns(database: Database, serializeRun: (run: StoredRun) 
 
 /** `escapeFormulae` prefixes an apostrophe to text that a spreadsheet would evaluate. */
 function serializeCsvRows(run: StoredRun): string {
-  return unparse(createTrialRows(run), { columns: [...CSV_COLUMNS], header: false, escapeFormulae: true });
+  return unparse(createTrialRows(run), { columns: [...CSV_COLUMNS], header: false, escapeFormulae: FORMULA_PATTERN });
 }
 
 export async function createExportFile(database: Database, format: ExportFormat): Promise<ExportedFile> {

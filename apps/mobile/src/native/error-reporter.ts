@@ -15,16 +15,24 @@ function getErrorCode(error: unknown): string | undefined {
 
 /** Copies only fields that cannot hold personal data. A message can quote a name, a token or a link, so it is left out. */
 function scrubEvent(event: Sentry.ErrorEvent, error: unknown): Sentry.ErrorEvent {
-  const { type, event_id, timestamp, level, platform, release, environment, debug_meta, exception } = event;
+  const { type, event_id, timestamp, level, release, environment, debug_meta, exception } = event;
   return {
-    ...{ type, event_id, timestamp, level, platform, release, environment, debug_meta },
+    type,
+    event_id,
+    timestamp,
+    level,
+    release,
+    environment,
+    debug_meta,
+    platform: 'javascript',
     contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
     exception: {
       values: exception?.values?.map((value) => ({
         type: value.type,
         value: getErrorCode(error),
         mechanism: value.mechanism,
-        stacktrace: value.stacktrace,
+        // The SDK also parses the lines of a message as frames, but only a real frame has a column.
+        stacktrace: { frames: value.stacktrace?.frames?.filter((frame) => frame.colno !== undefined) },
       })),
     },
   };

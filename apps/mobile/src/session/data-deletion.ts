@@ -77,10 +77,9 @@ export class DataDeletion {
 
   /** The database goes last, because it holds the phase that resumes an interrupted deletion. */
   private async deleteLocalData(): Promise<void> {
-    const { services, database, queryClient } = this.context;
+    const { services, database } = this.context;
     await services.sharing.deleteExportedFiles();
     await services.tokenStore.delete();
-    queryClient.clear();
     await database.destroy();
     await services.databaseFile.delete();
   }

@@ -74,9 +74,6 @@ export class IdentityManager {
     await this.gate.waitUntilResumed();
     await this.settings.saveChanges({ syncedDisplayName: null });
     const { token } = await this.gate.sendRequest(() => this.services.identityClient.createIdentity());
-    if (token === this.invalidToken) {
-      throw new NetworkError('The new identity has the token that the server refused');
-    }
     await this.services.tokenStore.write(token);
     return token;
   }

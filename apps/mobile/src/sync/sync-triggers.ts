@@ -4,7 +4,7 @@ import { isGateOpen } from './request-gate';
 import type { SyncContext } from './sync-context';
 import type { SyncQueue } from './sync-queue';
 
-/** Syncs on launch, reconnection, foreground, the end of a rate limit and a change of name. */
+/** Syncs on launch, reconnection, foreground, the end of a rate limit, the end of onboarding and a rename. */
 export function subscribeToSyncTriggers(context: SyncContext, syncQueue: SyncQueue): Unsubscribe {
   const { services, queryClient, settings, gate } = context;
 
@@ -25,7 +25,8 @@ export function subscribeToSyncTriggers(context: SyncContext, syncQueue: SyncQue
       }
     }),
     settings.subscribe((state, previousState) => {
-      if (state.displayName !== previousState.displayName) {
+      const hasCompletedOnboarding = previousState.phase === 'onboarding' && state.phase === 'ready';
+      if (hasCompletedOnboarding || state.displayName !== previousState.displayName) {
         syncAndRefresh();
       }
     }),
