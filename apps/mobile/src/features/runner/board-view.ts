@@ -6,7 +6,7 @@ export interface BoardView {
   trialIndex: number;
   trial: Trial;
   previousTrial: Trial | null;
-  /** The last tap that counted in `trial`. */
+  /** The tap that caused this view, if one did. */
   tap: Point | null;
 }
 

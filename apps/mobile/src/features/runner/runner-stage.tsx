@@ -50,8 +50,8 @@ export function RunnerStage({ test, view, progress, hint, onQuit, children }: Ru
   const { theme } = useBoardEnvironment();
   const insets = useSafeAreaInsets();
   const board = useBoardRectangle(test);
-  const captionTop =
-    test === 'reaction' ? board.height - insets.bottom - SPACING.small - CAPTION_HEIGHT : board.top + board.height;
+  // Filter's tall board leaves no room for both its caption and a hint.
+  const hasCaption = test !== 'filter' || hint === null;
   return (
     <View testID="runner" style={[styles.stage, { backgroundColor: theme.screenBackground }]}>
       <StatusBar style="light" />
@@ -59,9 +59,16 @@ export function RunnerStage({ test, view, progress, hint, onQuit, children }: Ru
       <View aria-hidden testID="board" style={[styles.board, board]}>
         <Board view={view} size={board} />
       </View>
-      <View aria-hidden={hint === null} style={[styles.caption, { top: captionTop }]}>
-        {hint === null ? <BoardCaption trial={view.trial} /> : <TutorialHint hint={hint} />}
-      </View>
+      {hasCaption && (
+        <View aria-hidden style={[styles.caption, { top: board.top + board.height }]}>
+          <BoardCaption trial={view.trial} />
+        </View>
+      )}
+      {hint !== null && (
+        <View style={[styles.caption, { bottom: insets.bottom + SPACING.small }]}>
+          <TutorialHint hint={hint} />
+        </View>
+      )}
       <View style={[styles.header, { top: insets.top }]}>
         <PhaseLayer phases={DARK_PHASES}>
           <RunStatus progress={progress} />

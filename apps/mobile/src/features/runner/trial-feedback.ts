@@ -1,7 +1,7 @@
 import { MIN_REACTION_TIME_MS, type FilterTrial, type ReactionTrial, type Trial } from '@benchmark/engine';
 import { formatScore } from '../../text/numbers';
 
-export interface TrialFeedback {
+interface TrialFeedback {
   title: string;
   isError: boolean;
 }

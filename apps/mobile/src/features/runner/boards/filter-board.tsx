@@ -45,7 +45,7 @@ export function FilterBoard({ trial, tap, size }: FilterBoardProps): ReactElemen
   const panelHeight = size.height * PANEL_HEIGHT_RATIO;
   const signalSize = Math.min(panelHeight, size.width) * SIGNAL_SIZE_RATIO;
   const feedback = getTrialFeedback(trial);
-  const tappedSide = tap !== null && trial.responseTimeMs !== null ? getTappedSide(tap.x) : null;
+  const tappedSide = tap && getTappedSide(tap.x);
   return (
     <View style={styles.board}>
       <View style={[styles.panel, { height: panelHeight, backgroundColor: theme.background }]}>

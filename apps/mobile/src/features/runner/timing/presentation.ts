@@ -1,4 +1,5 @@
 import type { StimulusLayer, StimulusStep } from '@benchmark/engine';
+import type { FrameClock } from './frame-clock';
 
 /**
  * What the board shows. `idle` is before a trial's first step and after its response. A step without a layer is
@@ -15,7 +16,7 @@ export interface TrialSchedule {
   firstStepDueMs: number;
 }
 
-export interface Frame {
+interface Frame {
   /** The vsync at which this frame reaches the display. */
   onsetMs: number;
   intervalMs: number;
@@ -34,6 +35,12 @@ export interface PresentationLog {
 }
 
 export const INITIAL_PRESENTATION_LOG: PresentationLog = { trialIndex: 0, steps: [] };
+
+/** iOS passes a frame callback the time of the next vsync. Every other `platform` passes the frame's start. */
+export function createFrame({ intervalMs, gapMs }: FrameClock, timestampMs: number, platform: string): Frame {
+  'worklet';
+  return { onsetMs: platform === 'ios' ? timestampMs : timestampMs + intervalMs, intervalMs, gapMs };
+}
 
 export function getPhase(steps: readonly StimulusStep[], presentedStepCount: number): Phase {
   'worklet';

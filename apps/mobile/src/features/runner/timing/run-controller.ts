@@ -1,4 +1,4 @@
-import { getDeadlineMs, getLastElement, getNextStepDueMs, type InputEvent, type TestId } from '@benchmark/engine';
+import { getDeadlineMs, getLastElement, getNextStepDueMs, type TestId } from '@benchmark/engine';
 import { median } from 'simple-statistics';
 import { createStore, type StoreApi } from 'zustand';
 import { createBoardView, hasResponseChanged, type BoardView } from '../board-view';
@@ -9,6 +9,7 @@ import {
   closeTrial,
   createRunRecord,
   evaluateOpenTrial,
+  findResponseTap,
   isLateTap,
   recordSteps,
   recordTouch,
@@ -51,10 +52,6 @@ export interface RunController {
   interruptRun: (cause: DiscardCause) => void;
   /** Cancels the pending timer. */
   stopRun: () => void;
-}
-
-function findLastTap(events: InputEvent[]): InputEvent | null {
-  return events.filter((event) => event.type === 'tap').pop() ?? null;
 }
 
 /** Connects the record to time: it opens and closes trials, and publishes a snapshot only when React must draw. */
@@ -103,8 +100,9 @@ export function createRunController({ test, seed, trialLimit }: RunOptions, disp
 
   function finishRun(): void {
     closeOpenTrial();
-    const { outcome } = record.closedState;
-    if (outcome?.status !== 'scored') {
+    const { outcome, completedTrials } = record.closedState;
+    // The limit comes first: a tutorial whose last trial also costs the last life still has no score.
+    if (completedTrials.length >= trialLimit || outcome?.status !== 'scored') {
       endRun(outcome?.status === 'noScore' ? outcome : { status: 'trialLimitReached' });
       return;
     }
@@ -152,10 +150,10 @@ export function createRunController({ test, seed, trialLimit }: RunOptions, disp
       endRun({ status: 'interrupted', cause: 'frameGap' });
       return;
     }
-    const { trial, events } = openTrial;
+    const { trial } = openTrial;
     if (hasResponseChanged(view.trial, trial)) {
       store.setState(({ schedule }) => ({
-        view: { ...view, trial, tap: findLastTap(events) },
+        view: { ...view, trial, tap: findResponseTap(openTrial) },
         schedule: trial.endedAtMs === null ? schedule : null,
       }));
     }

@@ -53,9 +53,12 @@ export function createRunRecord(test: TestId, seed: string): RunRecord {
   return { originMs: null, closedState: createRunState(test, seed), closedEvents: [], openSteps: [], openTouches: [] };
 }
 
-/** Converts `timestampMs` to an event's `t`. Before the first onset, every time is negative. */
+/**
+ * Converts `timestampMs` to an event's `t`; before the first onset, every time is negative. Android truncates touch
+ * timestamps to whole milliseconds, so truncating every time alike keeps each interval's error under 1 ms.
+ */
 function getRunTimeMs({ originMs }: RunRecord, timestampMs: number): number {
-  return Math.round(timestampMs - (originMs ?? Infinity));
+  return Math.floor(timestampMs) - Math.floor(originMs ?? Infinity);
 }
 
 export function recordSteps(record: RunRecord, openSteps: readonly PresentedStep[]): RunRecord {
@@ -108,6 +111,12 @@ export function evaluateOpenTrial(record: RunRecord): OpenTrial {
     events,
     laterTouches: queue.slice(events.length).flatMap((entry) => entry.touch ?? []),
   };
+}
+
+/** The latest tap in the open trial; null if there is none, or if a timeout ended the trial. */
+export function findResponseTap({ trial, events }: OpenTrial): InputEvent | null {
+  const candidates = trial.endedAtMs === null ? events : events.slice(-1);
+  return candidates.filter((event) => event.type === 'tap').pop() ?? null;
 }
 
 /** Makes the open trial's events final and opens the next trial. */

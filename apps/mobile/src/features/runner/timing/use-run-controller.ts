@@ -4,11 +4,16 @@ import { useFrameCallback, useSharedValue, type FrameInfo, type SharedValue } fr
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { advanceFrameClock, INITIAL_FRAME_CLOCK } from './frame-clock';
-import { getPhase, INITIAL_PRESENTATION_LOG, presentFrame, type Phase, type TrialSchedule } from './presentation';
+import {
+  createFrame,
+  getPhase,
+  INITIAL_PRESENTATION_LOG,
+  presentFrame,
+  type Phase,
+  type TrialSchedule,
+} from './presentation';
 import { createRunController, type RunController, type RunOptions, type RunSnapshot } from './run-controller';
 
-/** The frames from a callback's timestamp to its vsync. iOS passes the vsync itself; the others the frame's start. */
-const ONSET_FRAME_OFFSET = Platform.OS === 'ios' ? 0 : 1;
 /** A trial that React committed late still waits this long, so that its native views are mounted before its onset. */
 const MIN_MOUNT_TIME_MS = 50;
 
@@ -33,6 +38,8 @@ export function useRunController(options: RunOptions): ControlledRun {
   const { handlePresentation, stopRun } = controller;
   const snapshot = useStore(controller.store);
   const { schedule } = snapshot;
+  // A worklet copies what it captures to the UI runtime, so it takes the string and not `Platform`.
+  const platform = Platform.OS;
 
   // An effect, so that the steps reach the UI runtime only after React has committed their layers.
   useEffect(() => {
@@ -53,8 +60,7 @@ export function useRunController(options: RunOptions): ControlledRun {
         phase.set('idle');
         return;
       }
-      const { intervalMs, gapMs } = clock;
-      const frame = { onsetMs: timestamp + ONSET_FRAME_OFFSET * intervalMs, intervalMs, gapMs };
+      const frame = createFrame(clock, timestamp, platform);
       const log = presentFrame(presentationLog.get(), trialSchedule, frame);
       if (log !== presentationLog.get()) {
         presentationLog.set(log);
@@ -62,7 +68,7 @@ export function useRunController(options: RunOptions): ControlledRun {
         scheduleOnRN(handlePresentation);
       }
     },
-    [activeSchedule, frameClock, handlePresentation, phase, presentationLog],
+    [activeSchedule, frameClock, handlePresentation, phase, platform, presentationLog],
   );
   useFrameCallback(handleFrame);
 
