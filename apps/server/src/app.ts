@@ -20,6 +20,8 @@ import { ROUTE_REGISTRARS } from './routes';
 
 /** The time allowed to receive a whole request. */
 const REQUEST_TIMEOUT_MS = 30_000;
+/** The smallest value, because 0 disables the timeout. */
+const CLOSING_KEEP_ALIVE_TIMEOUT_MS = 1;
 
 export interface AppOptions {
   config: Config;
@@ -53,6 +55,11 @@ export async function createApp({ config, connection, getNow, allowedOrigins, lo
   // Responses hold tokens, names and current ranks, which no cache may keep.
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
+    done();
+  });
+  // Closing ends only the idle connections. A busy one would delay it by the whole keep-alive timeout of 72 s.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = CLOSING_KEEP_ALIVE_TIMEOUT_MS;
     done();
   });
 

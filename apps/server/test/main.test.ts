@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import { expect, test } from 'vitest';
 import { createApiClient } from './support/api-client';
 import { startMainProcess } from './support/server-processes';
@@ -22,6 +24,23 @@ test('exits with code 0 on SIGTERM', async () => {
   await createApiClient(server.url).request('GET', '/health');
 
   expect(await server.stop('SIGTERM')).toBe(0);
+});
+
+test('exits with code 0 on SIGTERM during a request on a keep-alive connection', async () => {
+  const server = await startMainProcess({ DATABASE_URL: testDatabase.url });
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const openRequest = request(`${server.url}/identity`, {
+    method: 'POST',
+    headers,
+    agent: new Agent({ keepAlive: true }),
+  });
+  await once(openRequest, 'continue');
+
+  const exitCode = server.stop('SIGTERM');
+  await expect.poll(() => fetch(`${server.url}/health`).catch(() => 'refused')).toBe('refused');
+  openRequest.end('{}');
+
+  expect(await exitCode).toBe(0);
 });
 
 test('allows no browser origin', async () => {
