@@ -9,7 +9,7 @@ export function TutorialHint({ hint }: { hint: string }): ReactElement {
   const { theme } = useBoardEnvironment();
   return (
     <View style={styles.hint}>
-      <Lightbulb color={theme.accent} size={SIZE.icon} />
+      <Lightbulb color={theme.accent} size={SIZE.icon} style={styles.icon} />
       <BoardText variant="callout" isCentered={false} maxFontSizeMultiplier={1} style={styles.text}>
         {hint}
       </BoardText>
@@ -29,5 +29,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     borderRadius: RADIUS.field,
   },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });
