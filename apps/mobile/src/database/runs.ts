@@ -1,7 +1,7 @@
 import { inputEventSchema } from '@benchmark/contracts';
 import { getScoreScale, type TestId } from '@benchmark/engine';
-import type { Selectable } from 'kysely';
-import type { Database, RunsTable } from './schema';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Database, RunsTable, Tables } from './schema';
 import type { RunSummary, StoredRun } from './stored-run';
 
 export function toRunSummary(row: Selectable<RunsTable>): RunSummary {
@@ -24,7 +24,13 @@ export function toRunSummary(row: Selectable<RunsTable>): RunSummary {
   };
 }
 
-function toStoredRun(row: Selectable<RunsTable> & { eventsJson: string }): StoredRun {
+type RunRowWithEvents = Selectable<RunsTable> & { eventsJson: string };
+
+function selectRunsWithEvents(database: Database): SelectQueryBuilder<Tables, 'runs' | 'runEvents', RunRowWithEvents> {
+  return database.selectFrom('runs').innerJoin('runEvents', 'runId', 'id').selectAll('runs').select('eventsJson');
+}
+
+function toStoredRun(row: RunRowWithEvents): StoredRun {
   return { ...toRunSummary(row), events: inputEventSchema.array().parse(JSON.parse(row.eventsJson)) };
 }
 
@@ -34,13 +40,7 @@ export async function findRunSummary(database: Database, runId: string): Promise
 }
 
 export async function findRun(database: Database, runId: string): Promise<StoredRun | null> {
-  const row = await database
-    .selectFrom('runs')
-    .innerJoin('runEvents', 'runId', 'id')
-    .selectAll('runs')
-    .select('eventsJson')
-    .where('id', '=', runId)
-    .executeTakeFirst();
+  const row = await selectRunsWithEvents(database).where('id', '=', runId).executeTakeFirst();
   return row === undefined ? null : toStoredRun(row);
 }
 
@@ -71,11 +71,7 @@ export async function listRunSummaries(database: Database, test: TestId, cursor:
 
 /** The runs of every test, oldest first. `cursor` is 0 for the first page. */
 export async function listRunsWithEvents(database: Database, cursor: number): Promise<RunPage<StoredRun>> {
-  const rows = await database
-    .selectFrom('runs')
-    .innerJoin('runEvents', 'runId', 'id')
-    .selectAll('runs')
-    .select('eventsJson')
+  const rows = await selectRunsWithEvents(database)
     .where('sequence', '>', cursor)
     .orderBy('sequence')
     .limit(PAGE_SIZE)

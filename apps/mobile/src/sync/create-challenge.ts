@@ -6,7 +6,7 @@ import { submitQueuedRun } from './submit-run';
 import type { SyncContext } from './sync-context';
 
 /** `notOnServer`: the run was deleted, or was verified under an identity that no longer exists. */
-export type ChallengeFailureReason = 'offline' | 'unreachable' | 'rejected' | 'practice' | 'notOnServer';
+type ChallengeFailureReason = 'offline' | 'unreachable' | 'rejected' | 'practice' | 'notOnServer';
 
 export type ChallengeCreation =
   { status: 'created'; challenge: Challenge } | { status: 'failed'; reason: ChallengeFailureReason };
