@@ -5,8 +5,8 @@ import { getLaunchOptions } from '../support/chromium';
 import { startPreviewServer } from '../support/preview-server';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
-/** Covers the longest entry animation, which is Result's reveal. */
-const SETTLE_TIME_MS = 900;
+/** Covers the database reads and the chart layout that follow the first render. */
+const SETTLE_TIME_MS = 700;
 const ACTION_TIMEOUT_MS = 20_000;
 
 const STANDARD_PHONE = {
@@ -41,6 +41,7 @@ async function openPage(browser: Browser, variant: Variant): Promise<Page> {
     colorScheme: variant.colorScheme,
     deviceScaleFactor: 2,
     timezoneId: 'UTC',
+    reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // Without its WebSocket, a development preview cannot reload in the middle of a scenario.
