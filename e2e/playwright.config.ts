@@ -6,7 +6,7 @@ export default defineConfig({
   globalSetup: './support/global-setup.ts',
   fullyParallel: true,
   // A test mostly waits for a run's stimuli, so this does not depend on the core count.
-  workers: 3,
+  workers: 4,
   // The two-minute tests start first, so that the others run beside them.
   projects: [
     { name: 'slow', grep: /@slow/ },
