@@ -78,7 +78,7 @@ async function assertVerifiedRun(transaction: Database, identityId: string, runI
   }
 }
 
-/** Idempotent in `runId` while the challenge is open. An expired one is replaced, so that a shared link always opens. */
+/** Idempotent in `runId` while the challenge is open. After its expiry, a call creates another. */
 export function createChallenge(
   database: Database,
   creatorId: string,
@@ -88,9 +88,9 @@ export function createChallenge(
   return database.transaction().execute(async (transaction) => {
     await lockIdentity(transaction, creatorId);
     await assertVerifiedRun(transaction, creatorId, runId);
-    await transaction.deleteFrom('challenges').where('runId', '=', runId).where('expiresAt', '<', now).execute();
     const expiresAt = new Date(now.getTime() + CHALLENGE_LIFETIME_DAYS * DAY_MS);
-    let challenge: StoredChallenge | undefined;
+    const openChallengeQuery = selectChallenges(transaction).where('runId', '=', runId).where('expiresAt', '>=', now);
+    let challenge = await openChallengeQuery.executeTakeFirst();
     // The loop repeats only if the random id is already taken.
     while (challenge === undefined) {
       await transaction
@@ -98,7 +98,7 @@ export function createChallenge(
         .values({ id: createChallengeId(), runId, creatorId, createdAt: now, expiresAt })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
-      challenge = await selectChallenges(transaction).where('runId', '=', runId).executeTakeFirst();
+      challenge = await openChallengeQuery.executeTakeFirst();
     }
     return challenge;
   });

@@ -15,8 +15,9 @@ export function registerGetSentChallenges(app: App, { config, database, guards }
     const challenges = await listSentChallenges(database, getIdentityId(request));
     const challengeIds = challenges.map((challenge) => challenge.id);
     const allResults = await listChallengeResults(database, challengeIds);
+    const resultsByChallengeId = Map.groupBy(allResults, (result) => result.challengeId);
     return challenges.map((challenge) => {
-      const results = allResults.filter((result) => result.challengeId === challenge.id);
+      const results = resultsByChallengeId.get(challenge.id) ?? [];
       return {
         ...createChallengeResponse(challenge, request, config),
         resultCount: results[0]?.resultCount ?? 0,

@@ -1,18 +1,24 @@
-import { submitRunRequestSchema, submitRunResponseSchema } from '@benchmark/contracts';
-import { MAX_EVENT_COUNT } from '@benchmark/engine';
+import { inputEventSchema, submitRunRequestSchema, submitRunResponseSchema } from '@benchmark/contracts';
 import type { FastifyRequest, HookHandlerDoneFunction } from 'fastify';
+import { z } from 'zod';
 import type { Context } from '../context';
-import { ApiError } from '../http/api-error';
 import { getIdentityId } from '../http/guards';
 import { ERROR_RESPONSES, TOKEN_REQUIRED, type App } from '../http/route';
 import { submitRun } from '../runs/submit-run';
 
-/** Zod validates every element before an array's length, and 1 MB can hold 500,000 invalid elements. */
-function checkEventCount({ body }: FastifyRequest, _reply: unknown, done: HookHandlerDoneFunction): void {
+/** Compiled schemas validate a log more than ten times faster. */
+export const compiledRequestSchema = z.compile(submitRunRequestSchema);
+const compiledEventSchema = z.compile(inputEventSchema);
+
+/** Zod builds an issue for every invalid element of an array, and 1 MB can hold 500,000 of them. */
+function limitEventIssues({ body }: FastifyRequest, _reply: unknown, done: HookHandlerDoneFunction): void {
   const events = typeof body === 'object' && body !== null && 'events' in body ? body.events : null;
-  if (Array.isArray(events) && events.length > MAX_EVENT_COUNT) {
-    const message = `body/events: length must be at most ${MAX_EVENT_COUNT}, received ${events.length}`;
-    throw new ApiError('invalid_request', message);
+  if (Array.isArray(events)) {
+    const firstInvalidIndex = events.findIndex((event) => !z.validate(compiledEventSchema, event));
+    if (firstInvalidIndex !== -1) {
+      // The request fails validation at this event, so the later ones are not needed.
+      events.splice(firstInvalidIndex + 1);
+    }
   }
   done();
 }
@@ -21,10 +27,10 @@ export function registerSubmitRun(app: App, { database, getNow, guards }: Contex
   const schema = {
     summary: 'Replay a run and store the result, idempotently',
     security: TOKEN_REQUIRED,
-    body: submitRunRequestSchema,
+    body: compiledRequestSchema,
     response: { 200: submitRunResponseSchema, ...ERROR_RESPONSES },
   };
-  app.post('/submit-run', { schema, onRequest: guards.requireIdentity, preValidation: checkEventCount }, (request) =>
+  app.post('/submit-run', { schema, onRequest: guards.requireIdentity, preValidation: limitEventIssues }, (request) =>
     submitRun(database, getIdentityId(request), request.body, getNow()),
   );
 }

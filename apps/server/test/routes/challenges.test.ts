@@ -47,6 +47,17 @@ test('returns a link that opens when the earlier one has expired', async () => {
   expect((await server.request('GET', `/challenges/${challenge.id}`)).status).toBe(200);
 });
 
+test('keeps the results of an expired challenge when its run is shared again', async () => {
+  const sender = await server.createPlayer();
+  const run = createReactionRun(230);
+  await server.createPlayersWithRuns([createChallengeRun(await sender.sendChallenge(run), 210)]);
+  server.now = addDays(NOW, 31);
+
+  await sender.sendChallenge(run);
+
+  expect((await sender.request('GET', '/me/challenges')).body).toMatchObject([{ resultCount: 0 }, { resultCount: 1 }]);
+});
+
 test('refuses to create a challenge from a rejected run', async () => {
   const sender = await server.createPlayer();
 

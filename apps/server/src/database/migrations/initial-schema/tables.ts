@@ -47,11 +47,12 @@ export const CREATE_TABLES = sql`
 
   CREATE TABLE challenges (
     id text PRIMARY KEY,
-    run_id uuid NOT NULL UNIQUE REFERENCES runs ON DELETE CASCADE,
+    run_id uuid NOT NULL REFERENCES runs ON DELETE CASCADE,
     creator_id uuid NOT NULL REFERENCES identities ON DELETE CASCADE,
     created_at timestamptz NOT NULL,
     expires_at timestamptz NOT NULL
   );
+  CREATE INDEX challenges_by_run ON challenges (run_id);
   CREATE INDEX challenges_by_creator ON challenges (creator_id, created_at);
 
   CREATE TABLE distributions (
