@@ -8,7 +8,6 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
-  sourcemap: true,
   external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@benchmark/')),
   logLevel: 'info',
 });
