@@ -84,6 +84,7 @@ describe('expo prebuild', () => {
     ['the Android link', ANDROID_MANIFEST, 'android:host="benchmark.example" android:pathPrefix="/c/"'],
     ['the iOS bundle', 'ios/Benchmark.xcodeproj/project.pbxproj', 'PRODUCT_BUNDLE_IDENTIFIER = "org.example.reflex"'],
     ['120 Hz on iOS', INFO_PLIST, '<key>CADisableMinimumFrameDurationOnPhone</key><true/>'],
+    ['a status bar for each screen', INFO_PLIST, '<key>UIViewControllerBasedStatusBarAppearance</key><true/>'],
     ['HTTPS on iOS', INFO_PLIST, '<key>NSAllowsArbitraryLoads</key><false/>'],
     ['the iOS scheme', INFO_PLIST, `<key>CFBundleURLSchemes</key><array><string>${APP_SCHEME}</string>`],
     ['the iOS link', 'ios/Benchmark/Benchmark.entitlements', '<string>applinks:benchmark.example</string>'],

@@ -22,14 +22,16 @@ import { RunnerScreen } from '../features/runner/runner-screen';
 import { TimingCheckScreen } from '../features/timing-check/timing-check-screen';
 import { useAppPhase } from '../session/use-app-phase';
 import type { RootStackParams } from './routes';
+import { useStatusBarStyle } from './use-status-bar-style';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
   const phase = useAppPhase();
+  const statusBarStyle = useStatusBarStyle();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, statusBarStyle }}
       screenLayout={({ route, children }) => <PauseBelowRunner routeName={route.name}>{children}</PauseBelowRunner>}
     >
       {phase === 'onboarding' && <Stack.Screen name="FirstLaunch" component={FirstLaunchScreen} />}
@@ -38,7 +40,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="TimingCheck" component={TimingCheckScreen} />
           <Stack.Screen name="TestIntro" component={TestIntroScreen} />
-          <Stack.Screen name="Runner" component={RunnerScreen} options={{ animation: 'fade', gestureEnabled: false }} />
+          <Stack.Screen
+            name="Runner"
+            component={RunnerScreen}
+            options={{ animation: 'fade', gestureEnabled: false, statusBarStyle: 'light' }}
+          />
           <Stack.Screen name="Result" component={ResultScreen} options={{ animation: 'fade' }} />
           <Stack.Screen name="Rankings" component={RankingsScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />

@@ -5,7 +5,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Pause from 'lucide-react-native/icons/pause';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { Chip } from '../../components/chip';
@@ -14,6 +14,7 @@ import { ScoreValue } from '../../components/score-value';
 import { ScrollScreen } from '../../components/screen';
 import { ScreenHeader } from '../../components/screen-header';
 import { useRootNavigation, type RunRequest } from '../../navigation/routes';
+import { useStatusBarStyle } from '../../navigation/use-status-bar-style';
 import { TEST_DESCRIPTIONS } from '../../text/test-descriptions';
 import { SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
@@ -33,6 +34,9 @@ interface EndingScreenProps {
 
 function EndingScreen({ test, footer, children, ...messageProps }: EndingScreenProps): ReactElement {
   const navigation = useRootNavigation();
+  const statusBarStyle = useStatusBarStyle();
+  // The route's own style is for the board, which is dark in both palettes.
+  useEffect(() => navigation.setOptions({ statusBarStyle }), [navigation, statusBarStyle]);
   const header = <ScreenHeader title={TEST_DESCRIPTIONS[test].name} onClose={() => navigation.goBack()} />;
   return (
     <ScrollScreen header={header} footer={footer}>

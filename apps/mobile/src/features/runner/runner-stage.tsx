@@ -1,5 +1,5 @@
 import type { TestId } from '@benchmark/engine';
-import { StatusBar } from 'expo-status-bar';
+import { NavigationBar } from 'expo-navigation-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,7 +54,7 @@ export function RunnerStage({ test, view, progress, hint, onQuit, children }: Ru
   const hasCaption = test !== 'filter' || hint === null;
   return (
     <View testID="runner" style={[styles.stage, { backgroundColor: theme.screenBackground }]}>
-      <StatusBar style="light" />
+      <NavigationBar style="light" />
       {/* A screen reader ignores opacity, and would read every layer at once. */}
       <View aria-hidden testID="board" style={[styles.board, board]}>
         <Board view={view} size={board} />
