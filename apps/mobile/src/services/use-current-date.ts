@@ -9,7 +9,10 @@ export function useCurrentDate(): Date {
   const [now, setNow] = useState(() => clock.getCurrentDate());
 
   useEffect(() => {
-    const timer = setTimeout(() => setNow(clock.getCurrentDate()), MINUTE_MS - (now.getTime() % MINUTE_MS));
+    const nextMinuteMs = now.getTime() - (now.getTime() % MINUTE_MS) + MINUTE_MS;
+    // `now` is outdated when this effect resumes after a run, and is in the future if the clock was set back.
+    const delayMs = Math.min(Math.max(nextMinuteMs - clock.getCurrentDate().getTime(), 0), MINUTE_MS);
+    const timer = setTimeout(() => setNow(clock.getCurrentDate()), delayMs);
     return () => clearTimeout(timer);
   }, [clock, now]);
 
