@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { insertSeenBoard, isSeenBoard } from '../database/seen-boards';
 import { useSession } from '../session/session-context';
 import { refreshLocalQueries } from './query-client';
@@ -7,24 +6,13 @@ import { useLocalQuery } from './use-local-query';
 
 const SEEN_BOARD_KEY = 'seen-board';
 
-interface SeenBoards {
-  /** Records that a stimulus of `seed` is shown. It writes to the database, so call it outside a timed interval. */
-  markBoardSeen: (seed: string) => Promise<void>;
-  hasSeenBoard: (seed: string) => Promise<boolean>;
-}
-
-export function useSeenBoards(): SeenBoards {
+/** Records that a stimulus of `seed` is shown. That is a database write, so do it outside a timed interval. */
+export function useMarkBoardSeen(): (seed: string) => Promise<void> {
   const { database, queryClient } = useSession();
-  return useMemo(
-    () => ({
-      async markBoardSeen(seed) {
-        await insertSeenBoard(database, seed);
-        await refreshLocalQueries(queryClient, [SEEN_BOARD_KEY, seed]);
-      },
-      hasSeenBoard: (seed) => isSeenBoard(database, seed),
-    }),
-    [database, queryClient],
-  );
+  return async (seed) => {
+    await insertSeenBoard(database, seed);
+    await refreshLocalQueries(queryClient, [SEEN_BOARD_KEY, seed]);
+  };
 }
 
 export function useHasSeenBoard(seed: string): UseQueryResult<boolean> {

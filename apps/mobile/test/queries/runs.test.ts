@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { FakeServices } from '../../dev/fakes/fake-services';
 import { createFakeRun } from '../../dev/fakes/seed-database';
-import { useHasSeenBoard, useSeenBoards } from '../../src/queries/boards';
+import { useHasSeenBoard, useMarkBoardSeen } from '../../src/queries/boards';
 import { useRecentDailies } from '../../src/queries/daily';
 import { useDeleteRun, usePersonalBests, usePreviousBest, useRun, useSaveRun } from '../../src/queries/runs';
 import { useSettings } from '../../src/session/use-settings';
@@ -125,7 +125,10 @@ test('useRecentDailies lists seven dates across a month boundary, newest first',
 });
 
 test('markBoardSeen updates useHasSeenBoard', async () => {
-  const { result } = await renderSessionHook(() => ({ ...useSeenBoards(), isSeen: useHasSeenBoard('seed').data }));
+  const { result } = await renderSessionHook(() => ({
+    markBoardSeen: useMarkBoardSeen(),
+    isSeen: useHasSeenBoard('seed').data,
+  }));
   const wasSeen = result.current.isSeen;
 
   await act(() => result.current.markBoardSeen('seed'));

@@ -1,5 +1,6 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, type ReactElement } from 'react';
-import { useSeenBoards } from '../../queries/boards';
+import { useMarkBoardSeen } from '../../queries/boards';
 import { useServices } from '../../services/services-context';
 import { useSettings } from '../../session/use-settings';
 import { TEST_DESCRIPTIONS } from '../../text/test-descriptions';
@@ -34,11 +35,11 @@ interface ActiveRunProps {
 export function ActiveRun({ plan, isTutorial, onEnd, onQuit }: ActiveRunProps): ReactElement {
   const { test, seed } = plan;
   const { lifecycle, screenWakeLock, errorReporter } = useServices();
-  const { markBoardSeen } = useSeenBoards();
+  const markBoardSeen = useMarkBoardSeen();
   const theme = BOARD_THEMES[useSettings().themeId];
   const trialLimit = isTutorial ? getTutorialTrialCount(test) : Infinity;
   const { controller, snapshot, phase } = useRunController({ test, seed, trialLimit });
-  const { hasStarted, view, ending } = snapshot;
+  const { hasStarted, hasScore, view, ending } = snapshot;
   const environment = useMemo(() => ({ theme, phase }), [theme, phase]);
   const board = useBoardRectangle(test);
   const { name } = TEST_DESCRIPTIONS[test];
@@ -55,6 +56,8 @@ export function ActiveRun({ plan, isTutorial, onEnd, onQuit }: ActiveRunProps): 
   useResponseFeedback(view, isTutorial);
   useEffect(() => screenWakeLock.acquire(), [screenWakeLock]);
   useEffect(() => lifecycle.subscribeToInterruptions(controller.interruptRun), [controller, lifecycle]);
+  // During the last feedback the run is complete, so Quit and Back open its result instead of discarding it.
+  usePreventRemove(hasScore && !isTutorial && ending === null, controller.finishRun);
 
   const reportEnding = useEffectEvent(onEnd);
   useEffect(() => {

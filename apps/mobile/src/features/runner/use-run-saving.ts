@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useRootNavigation, type RunRequest } from '../../navigation/routes';
 import { useSaveRun } from '../../queries/runs';
 import { useServices } from '../../services/services-context';
+import { useHaptics } from '../../session/use-haptics';
 import type { RunMeasurement } from './run-ending';
 import type { RunPlan } from './run-plan';
 
@@ -24,6 +25,7 @@ interface RunSaving {
 export function useRunSaving(plan: RunPlan, request: RunRequest): RunSaving {
   const navigation = useRootNavigation();
   const { dialogs } = useServices();
+  const playHaptic = useHaptics();
   const { mutate, isPending, isSuccess } = useSaveRun();
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -43,8 +45,9 @@ export function useRunSaving(plan: RunPlan, request: RunRequest): RunSaving {
       request.kind === 'challenge'
         ? ({ name: 'HeadToHead', params: { runId } } as const)
         : ({ name: 'Result', params: { runId, sendsChallenge } } as const);
+    playHaptic('success');
     navigation.reset({ index: 1, routes: [{ name: 'Home' }, resultRoute] });
-  }, [isSuccess, navigation, plan, request]);
+  }, [isSuccess, navigation, plan, playHaptic, request]);
 
   function saveRun(measurement: RunMeasurement): void {
     mutate({ ...plan, ...measurement, engineVersion: ENGINE_VERSION }, { onError: () => setHasFailed(true) });

@@ -75,6 +75,15 @@ test('haptics confirm each tap, a cleared level and a mistake', async () => {
   expect(services.haptics.playedKinds).toEqual(['tap', 'tap', 'success', 'error']);
 });
 
+test('a haptic confirms the result', async () => {
+  const { phone, services, finishRun } = await startRun('visual');
+  await failLevels(phone, 3);
+
+  await finishRun();
+
+  expect(services.haptics.playedKinds).toEqual(['error', 'error', 'error', 'success']);
+});
+
 test('no haptic marks an onset or a timeout', async () => {
   const { phone, services } = await startRun('filter');
 

@@ -45,6 +45,26 @@ test('an interruption during the last feedback keeps the run', async () => {
   expect(await readStoredRuns()).toMatchObject([{ score: 0 }]);
 });
 
+test('Quit during the last feedback opens the result', async () => {
+  const { phone, navigation } = await startRun('visual');
+  await failLevels(phone, 3);
+  await phone.advanceBy(200);
+
+  await pressButton('Quit');
+
+  expect(navigation.getCurrentRoute().name).toBe('Result');
+});
+
+test('Back during the last feedback keeps the run', async () => {
+  const { phone, navigation, finishRun } = await startRun('visual');
+  await failLevels(phone, 3);
+  await phone.advanceBy(200);
+
+  await act(() => navigation.goBack());
+
+  expect(await finishRun()).toMatchObject({ score: 0 });
+});
+
 test('Quit discards the run and goes back', async () => {
   const { phone, navigation, finishRun } = await startRun('visual');
   await failLevels(phone, 2);

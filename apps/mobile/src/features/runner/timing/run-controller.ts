@@ -25,6 +25,8 @@ const FINAL_FEEDBACK_MS = 1000;
 
 export interface RunSnapshot {
   hasStarted: boolean;
+  /** True from the response that completes a scored run. */
+  hasScore: boolean;
   view: BoardView;
   /** Null while no step is to be presented. */
   schedule: TrialSchedule | null;
@@ -50,6 +52,8 @@ export interface RunController {
   handlePresentation: () => void;
   handleTouches: (touches: BoardTouch[]) => void;
   interruptRun: (cause: DiscardCause) => void;
+  /** Skips the rest of the last trial's feedback. */
+  finishRun: () => void;
   /** Cancels the pending timer. */
   stopRun: () => void;
 }
@@ -62,6 +66,7 @@ export function createRunController({ test, seed, trialLimit }: RunOptions, disp
   const frameIntervalsMs: number[] = [];
   const store = createStore<RunSnapshot>(() => ({
     hasStarted: false,
+    hasScore: false,
     view: createBoardView(record.closedState),
     schedule: null,
     ending: null,
@@ -150,9 +155,10 @@ export function createRunController({ test, seed, trialLimit }: RunOptions, disp
       endRun({ status: 'interrupted', cause: 'frameGap' });
       return;
     }
-    const { trial } = openTrial;
+    const { state, trial } = openTrial;
     if (hasResponseChanged(view.trial, trial)) {
       store.setState(({ schedule }) => ({
+        hasScore: state.outcome?.status === 'scored',
         view: { ...view, trial, tap: findResponseTap(openTrial) },
         schedule: trial.endedAtMs === null ? schedule : null,
       }));
@@ -177,5 +183,13 @@ export function createRunController({ test, seed, trialLimit }: RunOptions, disp
     openNextTrial(performance.now() + TRIAL_LEAD_MS);
   }
 
-  return { store, startRun, handlePresentation: () => handleTouches([]), handleTouches, interruptRun, stopRun };
+  return {
+    store,
+    startRun,
+    handlePresentation: () => handleTouches([]),
+    handleTouches,
+    interruptRun,
+    finishRun,
+    stopRun,
+  };
 }
