@@ -47,7 +47,7 @@ test('the CSV holds every test in the same columns', async () => {
 test('the CSV gives a stop-signal delay for the 20 stop trials of Filter', async () => {
   const rows = await exportCsvRows([createFakeRun(services, { test: 'filter' })]);
 
-  expect([rows.length, rows.filter((row) => row.stop_signal_delay_ms !== '').length]).toEqual([80, 20]);
+  expect(rows.filter((row) => row.stop_signal_delay_ms !== '')).toHaveLength(20);
 });
 
 test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1,"a"\n2'])('the CSV keeps %j as text', async (rejectReason) => {

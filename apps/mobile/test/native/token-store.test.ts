@@ -11,14 +11,21 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-test('reads the token until it is deleted', async () => {
+test('reads the token that was written', async () => {
   const tokenStore = createTokenStore();
 
   await tokenStore.write('secret');
-  const storedToken = await tokenStore.read();
+
+  expect(await tokenStore.read()).toBe('secret');
+});
+
+test('reads null after a deletion', async () => {
+  const tokenStore = createTokenStore();
+  await tokenStore.write('secret');
+
   await tokenStore.delete();
 
-  expect([storedToken, await tokenStore.read()]).toEqual(['secret', null]);
+  expect(await tokenStore.read()).toBeNull();
 });
 
 test('stores the token for this device only', async () => {
