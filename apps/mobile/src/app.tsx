@@ -1,8 +1,10 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashScreen, StorageFailureScreen } from './features/failure/failure-screens';
+import { CrashScreen } from './features/failure/crash-screen';
+import { StorageFailureScreen } from './features/failure/storage-failure-screen';
 import { AppNavigation, type AppNavigationProps } from './navigation/app-navigation';
 import { LinkQueueProvider } from './navigation/link-queue';
 import type { Services } from './services/services';
@@ -10,6 +12,9 @@ import { ServicesProvider, useServices } from './services/services-context';
 import { SessionProvider } from './session/session-context';
 import { useSessionLoader } from './session/use-session-loader';
 import { useAppFonts } from './theme/use-app-fonts';
+
+/** SQLite's message for SQLITE_CORRUPT. A file with a damaged page opens, and fails only when that page is read. */
+const CORRUPT_DATABASE_MESSAGE = 'database disk image is malformed';
 
 function useHiddenSplashScreen(isContentReady: boolean): void {
   const { splashScreen } = useServices();
@@ -20,9 +25,14 @@ function useHiddenSplashScreen(isContentReady: boolean): void {
   }, [isContentReady, splashScreen]);
 }
 
-function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
+function CrashFallback({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   useHiddenSplashScreen(true);
-  return <CrashScreen onRestart={() => resetErrorBoundary()} />;
+  const restartApp = (): void => resetErrorBoundary();
+  return String(error).includes(CORRUPT_DATABASE_MESSAGE) ? (
+    <StorageFailureScreen onRetry={restartApp} />
+  ) : (
+    <CrashScreen onRestart={restartApp} />
+  );
 }
 
 function AppContent(navigationProps: AppNavigationProps): ReactElement | null {
@@ -48,6 +58,7 @@ export function App({ services, ...navigationProps }: { services: Services } & A
     <ServicesProvider services={services}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
+        <NavigationBar style="auto" />
         <LinkQueueProvider>
           <ErrorBoundary
             FallbackComponent={CrashFallback}

@@ -79,6 +79,21 @@ export const CHALLENGE_LIST_SCENARIOS: Scenario[] = [
   },
   { name: 'challenges-sent-empty', prepare: () => LIST_SETUP },
   { name: 'challenges-sent-filled', prepare: prepareSentList },
+  {
+    name: 'challenges-sent-cached',
+    prepare(context) {
+      const { apiClient } = context.services;
+      const getSentChallenges = apiClient.getSentChallenges.bind(apiClient);
+      // Only the first request succeeds, so that reselecting the tab shows its saved response.
+      apiClient.getSentChallenges = (...parameters) => {
+        const response = getSentChallenges(...parameters);
+        apiClient.failures.getSentChallenges = new NetworkError('The request timed out');
+        return response;
+      };
+      return prepareSentList(context);
+    },
+    actions: [{ press: 'Received' }, { press: 'Sent' }],
+  },
   { name: 'challenges-received-empty', prepare: () => LIST_SETUP, actions: [{ press: 'Received' }] },
   { name: 'challenges-received-filled', prepare: prepareReceivedList, actions: [{ press: 'Received' }] },
   {

@@ -1,5 +1,5 @@
-import { TEST_IDS } from '@benchmark/engine';
 import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/app';
@@ -10,8 +10,10 @@ import { useSessionLoader } from '../../src/session/use-session-loader';
 import { useAppFonts } from '../../src/theme/use-app-fonts';
 import { FakeServices } from '../fakes/fake-services';
 import { seedDatabase } from '../fakes/seed-database';
-import { createSampleDistribution, LONGEST_DISPLAY_NAME } from './sample-data';
+import { LONGEST_DISPLAY_NAME, SAMPLE_DISTRIBUTIONS } from './sample-data';
 import type { Scenario } from './scenario';
+
+const Stack = createNativeStackNavigator();
 
 function ElementHost({ element }: { element: ReactElement }): ReactElement | null {
   const areFontsReady = useAppFonts();
@@ -22,7 +24,11 @@ function ElementHost({ element }: { element: ReactElement }): ReactElement | nul
   return (
     <SessionProvider session={loader.session}>
       <SafeAreaProvider>
-        <NavigationContainer>{element}</NavigationContainer>
+        <NavigationContainer>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Element">{() => element}</Stack.Screen>
+          </Stack.Navigator>
+        </NavigationContainer>
       </SafeAreaProvider>
     </SessionProvider>
   );
@@ -35,7 +41,7 @@ export async function createScenarioApp(
   overrides: Partial<Services> = {},
 ): Promise<ReactElement> {
   const fakeServices = new FakeServices();
-  fakeServices.apiClient.distributions = TEST_IDS.map((test) => createSampleDistribution(test));
+  fakeServices.apiClient.distributions = SAMPLE_DISTRIBUTIONS;
   const { routes, element, settings, ...seed } = scenario.prepare({ services: fakeServices, hasLongestValues });
   const nameSettings = hasLongestValues ? { displayName: LONGEST_DISPLAY_NAME } : {};
   await seedDatabase(fakeServices, { ...seed, settings: { ...nameSettings, ...settings } });

@@ -76,7 +76,7 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       context.services.apiClient.failures.deleteRun = 'hang';
       return openRunDetail(createSampleRun(context, 'overdrive'));
     },
-    actions: [{ press: 'Delete run' }, { press: 'Delete' }],
+    actions: [{ press: 'Delete run' }, { confirm: 'Delete' }],
   },
   {
     name: 'history-run-deletion-failed',
@@ -84,6 +84,6 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       context.services.apiClient.failures.deleteRun = new NetworkError('The server is unreachable');
       return openRunDetail(createSampleRun(context, 'precision'));
     },
-    actions: [{ press: 'Delete run' }, { press: 'Delete' }],
+    actions: [{ press: 'Delete run' }, { confirm: 'Delete' }],
   },
 ];

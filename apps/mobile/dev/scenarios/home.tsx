@@ -1,5 +1,6 @@
 import { getDailyChallenge, TEST_IDS } from '@benchmark/engine';
-import { CrashScreen, StorageFailureScreen } from '../../src/features/failure/failure-screens';
+import { CrashScreen } from '../../src/features/failure/crash-screen';
+import { StorageFailureScreen } from '../../src/features/failure/storage-failure-screen';
 import type { SeededRun } from '../fakes/seed-database';
 import { createSampleDistribution, createSampleRun, KEYBOARD_HEIGHT } from './sample-data';
 import type { Scenario, ScenarioContext, ScenarioSetup } from './scenario';

@@ -30,6 +30,12 @@ function prepareDailyResult(context: ScenarioContext): ScenarioSetup {
   return openResult(run);
 }
 
+function prepareOfflineResult(context: ScenarioContext): ScenarioSetup {
+  context.services.network.setConnected(false);
+  context.services.apiClient.failures.all = new Error('Network request failed');
+  return openResult(createSampleRun(context, 'reaction', { status: 'local' }));
+}
+
 const CHART_SCENARIOS = TEST_IDS.flatMap((test): Scenario[] => {
   const prepare = (context: ScenarioContext): ScenarioSetup => openResult(createSampleRun(context, test));
   return [
@@ -55,14 +61,7 @@ export const RESULT_SCENARIOS: Scenario[] = [
       return openResult(createSampleRun(context, 'reaction', { status: 'pending' }));
     },
   },
-  {
-    name: 'result-offline-not-sent',
-    prepare(context) {
-      context.services.network.setConnected(false);
-      context.services.apiClient.failures.all = new Error('Network request failed');
-      return openResult(createSampleRun(context, 'reaction', { status: 'local' }));
-    },
-  },
+  { name: 'result-offline-not-sent', prepare: prepareOfflineResult },
   {
     name: 'result-rejected',
     prepare: (context) =>
@@ -74,6 +73,16 @@ export const RESULT_SCENARIOS: Scenario[] = [
       context.services.apiClient.distributions = [createSampleDistribution('reaction', 23)];
       return openResult(createSampleRun(context, 'reaction'));
     },
+  },
+  {
+    name: 'result-challenge-offline',
+    prepare: prepareOfflineResult,
+    actions: [{ press: 'Challenge a friend' }],
+  },
+  {
+    name: 'result-links',
+    prepare: (context) => openResult(createSampleRun(context, 'reaction')),
+    actions: [{ scrollTo: 'How scores are measured' }],
   },
   { name: 'result-daily', prepare: prepareDailyResult },
   { name: 'result-daily-grid', prepare: prepareDailyResult, actions: [{ scrollTo: 'Your path' }] },

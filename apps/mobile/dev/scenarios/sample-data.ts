@@ -1,4 +1,4 @@
-import { createArray, createBuckets, getScoreScale, type Distribution, type TestId } from '@benchmark/engine';
+import { createArray, createBuckets, getScoreScale, TEST_IDS, type Distribution, type TestId } from '@benchmark/engine';
 import {
   createFilterPlayer,
   createPerfectPlayer,
@@ -38,6 +38,9 @@ export function createSampleDistribution(test: TestId, playerCount = SAMPLE_PLAY
   const buckets = createBuckets(Array.from(countByScore, ([score, count]) => ({ score, count })));
   return { test, buckets, updatedAt: FAKE_CURRENT_TIME };
 }
+
+/** Calculated once, because every scenario serves them. */
+export const SAMPLE_DISTRIBUTIONS = TEST_IDS.map((test) => createSampleDistribution(test));
 
 /** Plays `test` so that its score has the most digits, and its chart the most levels. */
 function playLongestScore(test: TestId, seed: string): ReturnType<typeof playScoredRun> | null {

@@ -19,8 +19,8 @@ export interface ScenarioSetup extends DatabaseSeed {
   element?: ReactElement;
 }
 
-/** `press` is a control's label or text, `fill` a field's label, and `scrollTo` part of a text. */
-type ScenarioAction = { press: string } | { fill: string; text: string } | { scrollTo: string };
+/** `press` is a control's label or text, `confirm` a dialog's button, `fill` a field's label, and `scrollTo` part of a text. */
+type ScenarioAction = { press: string } | { confirm: string } | { fill: string; text: string } | { scrollTo: string };
 
 /** One state of one screen, for screenshots and for the tests that audit every state. */
 export interface Scenario {

@@ -48,7 +48,7 @@ function createDeletionScenario(
       services.identityClient.failures[method] = failure;
       return openSettings();
     },
-    actions: [{ press: 'Delete all my data' }, { press: DELETE_ALL_CONFIRMATION.confirmLabel }],
+    actions: [{ press: 'Delete all my data' }, { confirm: DELETE_ALL_CONFIRMATION.confirmLabel }],
   };
 }
 

@@ -1,18 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { getTintColor } from '../theme/colors';
 import type { Palette } from '../theme/palettes';
-import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
 import { useScreenMetrics } from '../theme/use-screen-metrics';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger';
-
-/** Buttons are pinned over the content, so their text scales less than body text. */
-const MAX_FONT_SCALE = 1.5;
+type ButtonVariant = 'primary' | 'secondary' | 'plain';
 
 interface ButtonProps {
   label: string;
@@ -21,8 +17,8 @@ interface ButtonProps {
   icon?: LucideIcon;
   /** 44 points high instead of 54, for a button inside a card. */
   isCompact?: boolean;
+  /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,8 +30,6 @@ function getButtonColors(palette: Palette, variant: ButtonVariant): { background
       return { backgroundColor: palette.surfaceElevated, color: palette.text };
     case 'plain':
       return { backgroundColor: 'transparent', color: palette.mutedText };
-    case 'danger':
-      return { backgroundColor: getTintColor(palette, palette.danger), color: palette.danger };
   }
 }
 
@@ -46,7 +40,6 @@ export function Button({
   icon: Icon,
   isCompact,
   isBusy,
-  isDisabled,
   style,
 }: ButtonProps): ReactElement {
   const { backgroundColor, color } = getButtonColors(usePalette(), variant);
@@ -56,7 +49,7 @@ export function Button({
     <Touchable
       label={label}
       onPress={onPress}
-      disabled={isDisabled || isBusy}
+      disabled={isBusy}
       aria-busy={isBusy}
       style={[styles.button, { backgroundColor, minHeight }, style]}
     >
@@ -66,7 +59,7 @@ export function Button({
         weight={variant === 'plain' ? 'medium' : 'semibold'}
         color={color}
         isCentered
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

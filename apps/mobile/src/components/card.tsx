@@ -13,11 +13,11 @@ export function Card({ style, ...props }: ViewProps): ReactElement {
 export function CardCaption({ title, detail }: { title: string; detail?: string }): ReactElement {
   return (
     <View style={styles.caption}>
-      <Text variant="caption" isMuted>
+      <Text variant="caption" isMuted style={styles.captionText}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="caption" isMuted>
+        <Text variant="caption" isMuted style={styles.captionText}>
           {detail}
         </Text>
       )}
@@ -28,4 +28,5 @@ export function CardCaption({ title, detail }: { title: string; detail?: string 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, padding: SPACING.card, gap: SPACING.gap },
   caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.gap },
+  captionText: { flexShrink: 1 },
 });

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
+import { useScreenMetrics } from '../theme/use-screen-metrics';
+import { Button } from './button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
@@ -19,22 +21,34 @@ interface NoticeProps {
 /** An inline status with at most one action. */
 export function Notice({ icon: Icon, title, message, isError, action }: NoticeProps): ReactElement {
   const palette = usePalette();
+  const { hasLargeText } = useScreenMetrics();
   useAnnouncement(isError ? `${title}. ${message ?? ''}` : null);
-  return (
-    <View style={[styles.notice, { backgroundColor: palette.surface }]}>
-      <Icon color={isError ? palette.danger : palette.mutedText} size={SIZE.icon} />
-      <View style={styles.texts}>
-        <Text variant="callout" weight="medium" color={isError ? palette.danger : palette.text}>
-          {title}
+  const texts = (
+    <View style={styles.texts}>
+      <Text variant="callout" weight="medium" color={isError ? palette.danger : palette.text}>
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text variant="caption" isMuted>
+          {message}
         </Text>
-        {message !== undefined && (
-          <Text variant="caption" isMuted>
-            {message}
-          </Text>
-        )}
+      )}
+    </View>
+  );
+  if (hasLargeText) {
+    return (
+      <View style={[styles.notice, { backgroundColor: palette.surface }]}>
+        {texts}
+        {action && <Button {...action} variant="secondary" isCompact style={styles.stackedAction} />}
       </View>
+    );
+  }
+  return (
+    <View style={[styles.notice, styles.row, { backgroundColor: palette.surface }]}>
+      <Icon color={isError ? palette.danger : palette.mutedText} size={SIZE.icon} />
+      {texts}
       {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable {...action} style={styles.inlineAction}>
           <Text variant="callout" weight="semibold" isCentered>
             {action.label}
           </Text>
@@ -45,13 +59,9 @@ export function Notice({ icon: Icon, title, message, isError, action }: NoticePr
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.medium,
-    paddingHorizontal: SPACING.margin,
-    borderRadius: RADIUS.field,
-  },
-  texts: { flex: 1, paddingVertical: SPACING.medium },
-  action: { minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget, maxWidth: '35%', justifyContent: 'center' },
+  notice: { paddingHorizontal: SPACING.margin, borderRadius: RADIUS.field },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.medium },
+  stackedAction: { marginBottom: SPACING.medium },
+  inlineAction: { minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget, justifyContent: 'center' },
 });

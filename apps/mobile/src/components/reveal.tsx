@@ -9,6 +9,8 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+/** The delay between the reveals of two consecutive cards. */
+export const CARD_STAGGER_MS = 100;
 const FADE_DURATION_MS = 300;
 const RISE_DISTANCE = 10;
 

@@ -3,11 +3,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../navigation/routes';
-import { SIZE, SPACING } from '../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, SIZE, SPACING } from '../theme/tokens';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-
-const MAX_TITLE_FONT_SCALE = 1.4;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -31,7 +29,7 @@ export function ScreenHeader({ title, onClose, action }: ScreenHeaderProps): Rea
           role="heading"
           weight="semibold"
           isCentered
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
 import { BottomFade } from './bottom-fade';
+import { MaxFontScaleContext } from './text';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -34,7 +35,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
       {footer ? (
         <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.gap }]}>
           <BottomFade />
-          {footer}
+          <MaxFontScaleContext value={MAX_CONTROL_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </View>
       ) : null}
     </KeyboardAvoidingView>

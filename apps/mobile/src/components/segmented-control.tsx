@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZE } from '../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZE } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
+import { Option } from './option';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 const SEGMENT_INSET = 3;
-const MAX_FONT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -25,12 +24,12 @@ export function SegmentedControl<Value extends string>({
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
-          <Touchable
+          <Option
             key={value}
             role="tab"
             label={label}
-            aria-selected={isSelected}
-            onPress={() => onSelect(value)}
+            isSelected={isSelected}
+            onSelect={() => onSelect(value)}
             style={styles.segment}
           >
             <View style={[styles.highlight, isSelected && { backgroundColor: palette.text }]}>
@@ -38,12 +37,12 @@ export function SegmentedControl<Value extends string>({
                 variant="callout"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? palette.background : palette.mutedText}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               >
                 {label}
               </Text>
             </View>
-          </Touchable>
+          </Option>
         );
       })}
     </View>

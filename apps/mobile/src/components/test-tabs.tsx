@@ -4,14 +4,13 @@ import { ScrollView, StyleSheet, type LayoutRectangle, type ScrollViewInstance }
 import { useReducedMotion } from 'react-native-reanimated';
 import { TEST_DESCRIPTIONS, TEST_DISPLAY_ORDER } from '../text/test-descriptions';
 import { getTintColor } from '../theme/colors';
-import { RADIUS, SIZE, SPACING } from '../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
 import { TestIcon } from './test-icon';
+import { Option } from './option';
 import { Text } from './text';
-import { Touchable } from './touchable';
 
 const ICON_SIZE = 22;
-const MAX_FONT_SCALE = 1.4;
 
 interface TestTabsProps {
   selectedTest: TestId;
@@ -49,12 +48,12 @@ export function TestTabs({ selectedTest, onSelect }: TestTabsProps): ReactElemen
         const hue = palette.testHues[test];
         const isSelected = test === selectedTest;
         return (
-          <Touchable
+          <Option
             key={test}
             role="tab"
             label={name}
-            aria-selected={isSelected}
-            onPress={() => onSelect(test)}
+            isSelected={isSelected}
+            onSelect={() => onSelect(test)}
             onLayout={({ nativeEvent: { layout } }) => setTabLayouts((layouts) => ({ ...layouts, [test]: layout }))}
             style={[
               styles.tab,
@@ -64,10 +63,15 @@ export function TestTabs({ selectedTest, onSelect }: TestTabsProps): ReactElemen
             ]}
           >
             <TestIcon test={test} size={ICON_SIZE} />
-            <Text variant="callout" weight="medium" isMuted={!isSelected} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              variant="callout"
+              weight="medium"
+              isMuted={!isSelected}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {name}
             </Text>
-          </Touchable>
+          </Option>
         );
       })}
     </ScrollView>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILIES, TEXT_STYLES, type FontWeight, type TextVariant } from '../theme/tokens';
 import { usePalette } from '../theme/use-palette';
@@ -13,6 +13,9 @@ const MAX_FONT_SCALES: Record<TextVariant, number> = {
   callout: 2,
   caption: 2,
 };
+
+/** Lowers the maximum font scale of every `Text` below its provider. */
+export const MaxFontScaleContext = createContext(Infinity);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -36,9 +39,10 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const palette = usePalette();
+  const maxFontScale = Math.min(MAX_FONT_SCALES[variant], use(MaxFontScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         TEXT_STYLES[variant],
         { color: color ?? (isMuted ? palette.mutedText : palette.text) },

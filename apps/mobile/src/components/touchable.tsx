@@ -9,19 +9,12 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'ar
 }
 
 /** The base of every control outside the board: a role, a label and a pressed state. */
-export function Touchable({ label, role = 'button', disabled, style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ label, role = 'button', style, ...props }: TouchableProps): ReactElement {
   return (
-    <Pressable
-      role={role}
-      aria-label={label}
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...props}
-    />
+    <Pressable role={role} aria-label={label} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.5 },
 });

@@ -14,5 +14,14 @@ export function useRefreshControl(refetch: () => Promise<void>): ReactElement<Re
     void refetch().finally(() => setIsRefreshing(false));
   }
 
-  return <RefreshControl refreshing={isRefreshing} onRefresh={refreshList} tintColor={palette.mutedText} />;
+  // iOS reads `tintColor`, and Android the other two colours.
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      tintColor={palette.mutedText}
+      colors={[palette.text]}
+      progressBackgroundColor={palette.surfaceElevated}
+    />
+  );
 }

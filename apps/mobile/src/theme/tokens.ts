@@ -4,6 +4,9 @@ export const SPACING = { tiny: 4, small: 8, gap: 10, medium: 12, margin: 16, car
 export const RADIUS = { small: 12, field: 18, card: 22, pill: 999 };
 export const SIZE = { touchTarget: 44, button: 54, icon: 20, smallIcon: 16 };
 
+/** Text in controls and pinned bars scales less than content, so that the content keeps most of the screen. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
+
 /** Each weight is its own family: Android would otherwise synthesise `fontWeight` from the regular face. */
 export const FONT_FAMILIES = {
   regular: 'Geist_400Regular',
@@ -13,7 +16,7 @@ export const FONT_FAMILIES = {
 
 /** Each `lineHeight` is at least 1.15 × `fontSize`, so that neither platform clips Geist's ascenders. */
 export const TEXT_STYLES = {
-  score: { fontFamily: FONT_FAMILIES.semibold, fontSize: 96, lineHeight: 112, letterSpacing: -4 },
+  score: { fontFamily: FONT_FAMILIES.semibold, fontSize: 96, lineHeight: 112, letterSpacing: -3 },
   display: { fontFamily: FONT_FAMILIES.semibold, fontSize: 38, lineHeight: 45, letterSpacing: -1.2 },
   title: { fontFamily: FONT_FAMILIES.semibold, fontSize: 30, lineHeight: 38, letterSpacing: -0.9 },
   heading: { fontFamily: FONT_FAMILIES.semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },

@@ -5,9 +5,9 @@ import { ScreenHeader } from '../../components/screen-header';
 import { Skeleton } from '../../components/skeleton';
 import { RADIUS, SIZE, SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { useScreenMetrics } from '../../theme/use-screen-metrics';
+import { DEMO_HEIGHT_RATIO } from '../intro/board-demo';
 
 const HEADLINE_HEIGHT = 122;
-const DEMO_HEIGHT_RATIO = 0.28;
 const DETAILS_HEIGHT = 136;
 
 export function ChallengeIntroSkeleton(): ReactElement {

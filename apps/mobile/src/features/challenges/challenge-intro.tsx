@@ -16,6 +16,7 @@ import { useCurrentDate } from '../../services/use-current-date';
 import { usePalette } from '../../theme/use-palette';
 import { BoardDemo } from '../intro/board-demo';
 import { TestSummary } from '../intro/test-summary';
+import { TutorialButton } from '../intro/tutorial-button';
 import { ChallengeIntroSkeleton } from './challenge-intro-skeleton';
 import { getChallengeTerms } from './challenge-terms';
 import { formatChallengeShareText } from './challenge-text';
@@ -59,11 +60,7 @@ function IntroActions({ challenge, attempt, isPractice }: IntroActionsProps): Re
   return (
     <>
       <Button label={isPractice ? 'Begin practice' : 'Begin'} onPress={beginRun} />
-      <Button
-        label="Try it first, unscored"
-        variant="plain"
-        onPress={() => navigation.navigate('Runner', { request: { kind: 'tutorial', test, nextRequest: request } })}
-      />
+      <TutorialButton test={test} nextRequest={request} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/notice';
-import { Reveal } from '../../components/reveal';
+import { CARD_STAGGER_MS, Reveal } from '../../components/reveal';
 import { RunStatusChip } from '../../components/run-status-chip';
 import { TestIcon } from '../../components/test-icon';
 import { Text } from '../../components/text';
@@ -18,8 +18,6 @@ import { useOpponent } from './use-opponent';
 
 const ICON_SIZE = 64;
 const NARROW_ICON_SIZE = 40;
-const MAX_LARGE_TITLE_LENGTH = 18;
-const CARD_STAGGER_MS = 100;
 
 /** The verdict, both scores and the run's trials, as the children of a `ScrollScreen`. */
 export function HeadToHeadReport({ run, challengeId }: { run: StoredRun; challengeId: string }): ReactElement | null {
@@ -35,12 +33,7 @@ export function HeadToHeadReport({ run, challengeId }: { run: StoredRun; challen
     <>
       <Reveal delayMs={0} style={styles.summary}>
         <TestIcon test={run.test} size={isNarrow ? NARROW_ICON_SIZE : ICON_SIZE} />
-        <Text
-          role="heading"
-          variant={isNarrow || summary.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-          isCentered
-          style={styles.title}
-        >
+        <Text role="heading" variant={isNarrow ? 'heading' : 'title'} isCentered style={styles.title}>
           {summary.title}
         </Text>
         <Text variant={isNarrow ? 'caption' : 'callout'} isMuted isCentered>

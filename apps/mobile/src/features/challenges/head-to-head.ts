@@ -4,6 +4,9 @@ import { formatScoreDifference } from '../../text/numbers';
 import { TEST_DESCRIPTIONS } from '../../text/test-descriptions';
 import { getVerdict, type Verdict } from './verdict';
 
+/** A longer name can exceed the heading's width, and would then break in the middle of a word. */
+const MAX_TITLE_NAME_LENGTH = 12;
+
 export interface Opponent {
   name: string;
   score: number;
@@ -44,7 +47,8 @@ export function summarizeHeadToHead(run: RunSummary, opponent: Opponent | null):
     return { title: 'Not counted', subtitle, verdict: null };
   }
   if (verdict === 'loss') {
-    return { title: `${opponent.name} wins`, subtitle: formatComparison(run.test, opponent.score, run.score), verdict };
+    const winnerName = opponent.name.length > MAX_TITLE_NAME_LENGTH ? 'Your friend' : opponent.name;
+    return { title: `${winnerName} wins`, subtitle: formatComparison(run.test, opponent.score, run.score), verdict };
   }
   return { title: verdict === 'win' ? 'You win' : 'Tie', subtitle, verdict };
 }

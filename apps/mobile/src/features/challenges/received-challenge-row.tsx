@@ -57,7 +57,7 @@ export function ReceivedChallengeRow({ challenge, now }: { challenge: ReceivedCh
   return (
     <Touchable label={`${senderName}, ${description}, ${STATUS_LABELS[status]}`} onPress={openChallenge}>
       <Card style={styles.card}>
-        <TestIcon test={test} size={ICON_SIZE} />
+        {!hasLargeText && <TestIcon test={test} size={ICON_SIZE} />}
         <View style={isNarrow || hasLargeText ? styles.column : styles.row}>
           <View style={styles.texts}>
             <Text weight="medium" numberOfLines={1} isMuted={challenge.sender === null}>

@@ -26,7 +26,8 @@ interface ScoreCardProps {
 export function ScoreCard({ name, test, score, isWinner }: ScoreCardProps): ReactElement {
   const palette = usePalette();
   const hue = palette.testHues[test];
-  const { isNarrow } = useScreenMetrics();
+  const { isNarrow, hasLargeText } = useScreenMetrics();
+  const maxNumberWidth = isNarrow ? NARROW_MAX_NUMBER_WIDTH : MAX_NUMBER_WIDTH;
   const label = `${name}: ${formatScore(test, score)}`;
   const content = (
     <>
@@ -40,7 +41,7 @@ export function ScoreCard({ name, test, score, isWinner }: ScoreCardProps): Reac
         test={test}
         score={score}
         variant="display"
-        maxNumberWidth={isNarrow ? NARROW_MAX_NUMBER_WIDTH : MAX_NUMBER_WIDTH}
+        maxNumberWidth={hasLargeText ? undefined : maxNumberWidth}
       />
     </>
   );

@@ -7,6 +7,7 @@ import { Card } from '../../components/card';
 import { IconButton } from '../../components/icon-button';
 import { Divider } from '../../components/row-group';
 import { ScoreValue } from '../../components/score-value';
+import { Skeleton } from '../../components/skeleton';
 import { TestIcon } from '../../components/test-icon';
 import { Text } from '../../components/text';
 import { useServices } from '../../services/services-context';
@@ -36,7 +37,7 @@ function ResultRow({ challenge: { test, creatorScore }, result, isNew }: ResultR
   const label = `${result.displayName}: ${formatScore(test, result.score)}. ${VERDICT_LABELS[verdict]}`;
   return (
     <View accessible aria-label={isNew ? `${label}. New` : label} style={hasLargeText ? styles.column : styles.row}>
-      <View style={!hasLargeText && styles.texts}>
+      <View style={hasLargeText ? styles.stackedTexts : styles.texts}>
         <Text variant="callout" isMuted numberOfLines={1}>
           {isNew && (
             <Text variant="callout" weight="semibold" color={palette.testHues[test]}>
@@ -61,6 +62,7 @@ interface SentChallengeCardProps {
 
 export function SentChallengeCard({ challenge, unseenCount, now }: SentChallengeCardProps): ReactElement {
   const { sharing } = useServices();
+  const { hasLargeText } = useScreenMetrics();
   const [isExpanded, setIsExpanded] = useState(false);
   const { test, results, resultCount } = challenge;
   const testName = TEST_DESCRIPTIONS[test].name;
@@ -70,7 +72,7 @@ export function SentChallengeCard({ challenge, unseenCount, now }: SentChallenge
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <TestIcon test={test} size={ICON_SIZE} />
+        {!hasLargeText && <TestIcon test={test} size={ICON_SIZE} />}
         <View style={styles.texts}>
           <Text role="heading" weight="semibold">
             {testName}
@@ -120,10 +122,31 @@ export function SentChallengeCard({ challenge, unseenCount, now }: SentChallenge
   );
 }
 
+export function SentChallengeSkeleton(): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Skeleton width={ICON_SIZE} height={ICON_SIZE} />
+        <View style={[styles.texts, styles.skeletonLines]}>
+          <Skeleton width="45%" height={SPACING.margin} />
+          <Skeleton width="35%" height={SPACING.medium} />
+          <Skeleton width="55%" height={SPACING.medium} />
+        </View>
+      </View>
+      <Divider />
+      <View style={styles.row}>
+        <Skeleton width="40%" height={SPACING.large} />
+      </View>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.tiny, paddingHorizontal: SPACING.margin, gap: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium, paddingVertical: SPACING.gap },
   column: { alignItems: 'flex-start', gap: SPACING.tiny, paddingVertical: SPACING.gap },
   texts: { flex: 1 },
+  stackedTexts: { alignSelf: 'stretch' },
+  skeletonLines: { gap: SPACING.small, paddingVertical: SPACING.tiny },
   note: { paddingVertical: SPACING.medium },
 });

@@ -5,18 +5,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { MessageState } from '../../components/message-state';
 import { Notice } from '../../components/notice';
-import { Skeleton } from '../../components/skeleton';
 import { useRefreshControl } from '../../components/use-refresh-control';
 import { useSentChallenges, type SentChallenges } from '../../queries/challenges';
 import { useRefetchOnFocus } from '../../queries/use-refetch-on-focus';
 import { useCurrentDate } from '../../services/use-current-date';
 import { formatDayAndTime } from '../../text/dates';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
 import { listStyles } from './list-styles';
-import { SentChallengeCard } from './sent-challenge-card';
-
-const SKELETON_CARD_HEIGHT = 132;
+import { SentChallengeCard, SentChallengeSkeleton } from './sent-challenge-card';
 
 function EmptySentList({ sentChallenges }: { sentChallenges: SentChallenges }): ReactElement {
   const palette = usePalette();
@@ -24,9 +21,9 @@ function EmptySentList({ sentChallenges }: { sentChallenges: SentChallenges }): 
   if (isLoading) {
     return (
       <View accessible role="progressbar" aria-label="Loading sent challenges" style={styles.skeleton}>
-        <Skeleton height={SKELETON_CARD_HEIGHT} radius={RADIUS.card} />
-        <Skeleton height={SKELETON_CARD_HEIGHT} radius={RADIUS.card} />
-        <Skeleton height={SKELETON_CARD_HEIGHT} radius={RADIUS.card} />
+        <SentChallengeSkeleton />
+        <SentChallengeSkeleton />
+        <SentChallengeSkeleton />
       </View>
     );
   }

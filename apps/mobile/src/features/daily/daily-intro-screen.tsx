@@ -17,6 +17,7 @@ import { formatScore } from '../../text/numbers';
 import { usePalette } from '../../theme/use-palette';
 import { BoardDemo } from '../intro/board-demo';
 import { TestSummary } from '../intro/test-summary';
+import { TutorialButton } from '../intro/tutorial-button';
 import { formatTimeUntilNextDaily } from './daily-text';
 import { RecentDailies } from './recent-dailies';
 
@@ -78,15 +79,7 @@ export function DailyIntroScreen({ navigation }: ScreenProps<'DailyIntro'>): Rea
             label={isPractice ? 'Begin practice' : 'Begin'}
             onPress={() => navigation.navigate('Runner', { request: { kind: 'daily' } })}
           />
-          {attempt.status === 'none' && (
-            <Button
-              label="Try it first, unscored"
-              variant="plain"
-              onPress={() =>
-                navigation.navigate('Runner', { request: { kind: 'tutorial', test, nextRequest: { kind: 'daily' } } })
-              }
-            />
-          )}
+          {attempt.status === 'none' && <TutorialButton test={test} nextRequest={{ kind: 'daily' }} />}
           {attempt.status === 'played' && (
             <Button
               label="See today’s result"

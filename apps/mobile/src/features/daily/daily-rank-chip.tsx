@@ -1,11 +1,10 @@
-import { getDailyChallenge } from '@benchmark/engine';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/chip';
 import type { RunSummary } from '../../database/stored-run';
 import { useLeaderboard } from '../../queries/rankings';
-import { useCurrentDate } from '../../services/use-current-date';
 import { formatInteger } from '../../text/numbers';
+import { useIsTodaysDaily } from './use-is-todays-daily';
 
 function RankChip({ run }: { run: RunSummary }): ReactElement | null {
   const { data: leaderboard } = useLeaderboard(run.test, 'daily');
@@ -18,7 +17,6 @@ function RankChip({ run }: { run: RunSummary }): ReactElement | null {
 
 /** Renders nothing, and fetches nothing, unless `run` is the verified entry for the current UTC date. */
 export function DailyRankChip({ run }: { run: RunSummary }): ReactElement | null {
-  const { date } = getDailyChallenge(useCurrentDate());
-  const isCurrentEntry = run.mode === 'daily' && run.status === 'verified' && run.dailyDate === date;
+  const isCurrentEntry = useIsTodaysDaily(run) && run.mode === 'daily' && run.status === 'verified';
   return isCurrentEntry ? <RankChip run={run} /> : null;
 }

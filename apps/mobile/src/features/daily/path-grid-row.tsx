@@ -36,48 +36,57 @@ function AttemptMark({ isCorrect }: { isCorrect: boolean }): ReactElement {
 
 interface PathGridRowProps {
   row: PathRow;
-  /** For Filter's rows of ten marks, which shrink to one line where the screen is wide enough. */
+  /** For Filter's rows of ten marks, which shrink to fit one line. */
   isDense: boolean;
 }
 
 export function PathGridRow({ row, isDense }: PathGridRowProps): ReactElement {
   const { isNarrow, hasLargeText } = useScreenMetrics();
-  const mustWrap = isNarrow || hasLargeText;
   const { fontScale } = useWindowDimensions();
+  const labelWidth = (isDense ? DENSE_LABEL_WIDTH : LABEL_WIDTH) * fontScale;
   const speedBand = SPEED_BAND_APPEARANCES[row.speedBand];
   const correctCount = row.attempts.filter(Boolean).length;
+  const hasStackedMarks = hasLargeText || (isDense && isNarrow);
+  const marks = (
+    <View style={[styles.marks, isDense && styles.denseMarks, !hasStackedMarks && styles.inlineMarks]}>
+      {row.attempts.map((isCorrect, index) => (
+        <AttemptMark key={index} isCorrect={isCorrect} />
+      ))}
+    </View>
+  );
   return (
     <View
       accessible
       aria-label={`${row.label}: ${correctCount} of ${row.attempts.length} correct. Speed: ${speedBand.label}`}
-      style={[styles.row, isDense && mustWrap && styles.wrappedRow]}
+      style={hasStackedMarks && styles.stack}
     >
-      <Text
-        variant="caption"
-        isMuted
-        isTabular
-        style={{ minWidth: (isDense ? DENSE_LABEL_WIDTH : LABEL_WIDTH) * fontScale }}
-      >
-        {row.label}
-      </Text>
-      <View style={[styles.marks, isDense && !mustWrap && styles.denseMarks]}>
-        {row.attempts.map((isCorrect, index) => (
-          <AttemptMark key={index} isCorrect={isCorrect} />
-        ))}
+      <View style={styles.row}>
+        <Text
+          variant="caption"
+          isMuted
+          isTabular
+          style={hasStackedMarks ? styles.stackedLabel : { minWidth: labelWidth }}
+        >
+          {row.label}
+        </Text>
+        {!hasStackedMarks && marks}
+        <Text variant="caption" isMuted style={styles.speedLabel}>
+          {speedBand.label}
+        </Text>
+        <View style={[styles.mark, { backgroundColor: speedBand.color }]} />
       </View>
-      <Text variant="caption" isMuted style={styles.speedLabel}>
-        {speedBand.label}
-      </Text>
-      <View style={[styles.mark, { backgroundColor: speedBand.color }]} />
+      {hasStackedMarks && marks}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  marks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny },
+  stack: { gap: SPACING.tiny, paddingBottom: SPACING.small },
+  stackedLabel: { flex: 1 },
+  inlineMarks: { flex: 1 },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny },
   mark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: 6, alignItems: 'center', justifyContent: 'center' },
-  wrappedRow: { paddingVertical: SPACING.tiny },
   denseMarks: { flexWrap: 'nowrap', gap: 2 },
   attemptMark: { flexShrink: 1 },
   speedLabel: { minWidth: SPEED_LABEL_WIDTH, textAlign: 'right' },

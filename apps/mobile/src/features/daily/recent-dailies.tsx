@@ -16,6 +16,7 @@ import { formatScore } from '../../text/numbers';
 import { TEST_DESCRIPTIONS } from '../../text/test-descriptions';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 
 const ICON_SIZE = 28;
 const UNSCORED_LABELS = { none: 'Not played', deleted: 'Deleted' };
@@ -29,27 +30,34 @@ interface RecentDailyRowProps {
 function RecentDailyRow({ dateLabel, test, attempt }: RecentDailyRowProps): ReactElement {
   const navigation = useRootNavigation();
   const palette = usePalette();
+  const { hasLargeText } = useScreenMetrics();
   const testName = TEST_DESCRIPTIONS[test].name;
-  const description = (
+  const content = (
     <>
       <TestIcon test={test} size={ICON_SIZE} />
-      <View style={styles.texts}>
-        <Text variant="callout" weight="medium">
-          {testName}
-        </Text>
-        <Text variant="caption" isMuted>
-          {dateLabel}
-        </Text>
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <View style={styles.texts}>
+          <Text variant="callout" weight="medium">
+            {testName}
+          </Text>
+          <Text variant="caption" isMuted>
+            {dateLabel}
+          </Text>
+        </View>
+        {attempt.status === 'played' ? (
+          <ScoreValue test={test} score={attempt.run.score} variant="body" isTabular />
+        ) : (
+          <Text variant="caption" isMuted>
+            {UNSCORED_LABELS[attempt.status]}
+          </Text>
+        )}
       </View>
     </>
   );
   if (attempt.status !== 'played') {
     return (
       <View accessible aria-label={`${dateLabel}, ${testName}: ${UNSCORED_LABELS[attempt.status]}`} style={styles.row}>
-        {description}
-        <Text variant="caption" isMuted>
-          {UNSCORED_LABELS[attempt.status]}
-        </Text>
+        {content}
       </View>
     );
   }
@@ -59,8 +67,7 @@ function RecentDailyRow({ dateLabel, test, attempt }: RecentDailyRowProps): Reac
       onPress={() => navigation.navigate('Result', { runId: attempt.run.id })}
       style={styles.row}
     >
-      {description}
-      <ScoreValue test={test} score={attempt.run.score} variant="body" isTabular />
+      {content}
       <ChevronRight color={palette.mutedText} size={SIZE.smallIcon} />
     </Touchable>
   );
@@ -91,5 +98,7 @@ export function RecentDailies({ today }: { today: string }): ReactElement | null
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: SPACING.gap },
-  texts: { flex: 1 },
+  content: { flex: 1 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.gap },
+  texts: { flexShrink: 1 },
 });

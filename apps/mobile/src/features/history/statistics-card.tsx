@@ -1,16 +1,17 @@
 import { getScoreScale, type TestId } from '@benchmark/engine';
-import Info from 'lucide-react-native/icons/info';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { max, median, min } from 'simple-statistics';
 import { Card } from '../../components/card';
-import { Notice } from '../../components/notice';
+import { MessageState } from '../../components/message-state';
 import { Statistic, StatisticRow } from '../../components/statistic';
 import { Text } from '../../components/text';
 import type { HistoryStatistics } from '../../queries/history';
 import { useCurrentDate } from '../../services/use-current-date';
 import { formatDay } from '../../text/dates';
 import { formatCount, formatInteger, formatScoreValue } from '../../text/numbers';
+import { usePalette } from '../../theme/use-palette';
 import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { MIN_TREND_SCORE_COUNT } from './trend';
 import { TrendChart } from './trend-chart';
@@ -52,16 +53,20 @@ function formatRange(test: TestId, scores: number[]): string {
 }
 
 export function StatisticsCard({ test, statistics }: { test: TestId; statistics: HistoryStatistics }): ReactElement {
+  const palette = usePalette();
   const now = useCurrentDate();
   const { isNarrow } = useScreenMetrics();
   const { best, runCount, recentScores, trend } = statistics;
   if (best === null) {
     return (
-      <Notice
-        icon={Info}
-        title={`${formatCount(runCount, 'run')}, none ranked yet`}
-        message="Practice, challenge, restarted and rejected runs don’t count towards your best or your trend."
-      />
+      <Card style={styles.messageCard}>
+        <MessageState
+          icon={ChartSpline}
+          hue={palette.testHues[test]}
+          title={`${formatCount(runCount, 'run')}, none ranked yet`}
+          message="Practice, challenge, restarted and rejected runs don’t count towards your best or your trend."
+        />
+      </Card>
     );
   }
 
@@ -101,5 +106,6 @@ export function StatisticsCard({ test, statistics }: { test: TestId; statistics:
 }
 
 const styles = StyleSheet.create({
+  messageCard: { padding: 0 },
   quantity: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 });

@@ -7,6 +7,7 @@ import { ScreenHeader } from '../../components/screen-header';
 import type { ScreenProps } from '../../navigation/routes';
 import { BoardDemo } from './board-demo';
 import { TestSummary } from './test-summary';
+import { TutorialButton } from './tutorial-button';
 
 export function TestIntroScreen({ route, navigation }: ScreenProps<'TestIntro'>): ReactElement {
   const { test } = route.params;
@@ -26,11 +27,7 @@ export function TestIntroScreen({ route, navigation }: ScreenProps<'TestIntro'>)
       footer={
         <>
           <Button label="Begin" onPress={() => navigation.navigate('Runner', { request: { kind: 'free', test } })} />
-          <Button
-            label="Try it first, unscored"
-            variant="plain"
-            onPress={() => navigation.navigate('Runner', { request: { kind: 'tutorial', test } })}
-          />
+          <TutorialButton test={test} />
         </>
       }
     >

@@ -35,7 +35,9 @@ export function TestSummary({ test }: { test: TestId }): ReactElement {
       <Text role="heading" variant={isNarrow ? 'heading' : 'title'} style={styles.title}>
         {name}
       </Text>
-      <Text variant={isNarrow ? 'callout' : 'body'}>{rules}</Text>
+      <Text variant={isNarrow ? 'callout' : 'body'} style={styles.rules}>
+        {rules}
+      </Text>
       <RowGroup>
         <DetailRow label="Score" value={scoreMeaning} />
         <DetailRow
@@ -52,4 +54,5 @@ export function TestSummary({ test }: { test: TestId }): ReactElement {
 
 const styles = StyleSheet.create({
   title: { marginTop: SPACING.tiny, marginBottom: -SPACING.tiny },
+  rules: { marginBottom: SPACING.small },
 });

@@ -44,7 +44,7 @@ function useNotRankedPrompt({ test, period }: RankingsSelection): NotRankedPromp
     return { message, actionLabel: 'Take the test', runAction: () => navigation.navigate('TestIntro', { test }) };
   }
   if (dailyAttempt !== undefined && dailyAttempt.status !== 'none') {
-    return { message: 'Today’s attempt is used.', actionLabel: 'Practise', runAction: openDailyIntro };
+    return { message: 'Today’s attempt is used.', actionLabel: 'Practice', runAction: openDailyIntro };
   }
   return { message, actionLabel: 'Play the daily', runAction: openDailyIntro };
 }

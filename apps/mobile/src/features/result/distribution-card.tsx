@@ -10,27 +10,29 @@ import { useDistributions } from '../../queries/rankings';
 import { formatCount } from '../../text/numbers';
 import { SPACING, TEXT_STYLES } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { DISTRIBUTION_CHART_HEIGHT, DistributionChart } from './distribution-chart';
 import { useDistribution, usePercentile } from './use-percentile';
 
 const SLOTS_PER_ROW = 10;
 
 function CardHeading({ title, caption, detail }: { title: string; caption: string; detail?: string }): ReactElement {
+  const { hasLargeText } = useScreenMetrics();
   return (
-    <View>
-      <View style={styles.titleRow}>
+    <View style={!hasLargeText && styles.inlineHeading}>
+      <View style={styles.headingTexts}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {detail !== undefined && (
-          <Text variant="caption" isMuted>
-            {detail}
-          </Text>
-        )}
+        <Text variant="caption" isMuted>
+          {caption}
+        </Text>
       </View>
-      <Text variant="caption" isMuted>
-        {caption}
-      </Text>
+      {detail !== undefined && (
+        <Text variant="caption" isMuted>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }
@@ -56,7 +58,7 @@ export function DistributionCard({ test, score }: { test: TestId; score: number 
   const percentile = usePercentile(test, score);
   if (isLoading) {
     return (
-      <Card accessible aria-label="Loading the curve">
+      <Card accessible role="progressbar" aria-label="Loading the curve">
         <Skeleton width="55%" height={TEXT_STYLES.heading.lineHeight + TEXT_STYLES.caption.lineHeight} />
         <Skeleton height={DISTRIBUTION_CHART_HEIGHT} />
       </Card>
@@ -97,13 +99,8 @@ export function DistributionCard({ test, score }: { test: TestId; score: number 
 }
 
 const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.gap,
-  },
+  inlineHeading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: SPACING.tiny },
+  headingTexts: { flexShrink: 1 },
   placeholder: { height: DISTRIBUTION_CHART_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   slots: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
   slotCell: {

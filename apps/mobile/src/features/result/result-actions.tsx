@@ -8,9 +8,11 @@ import { ButtonRow } from '../../components/button-row';
 import { Notice } from '../../components/notice';
 import type { StoredRun } from '../../database/stored-run';
 import { useRootNavigation } from '../../navigation/routes';
+import { useServices } from '../../services/services-context';
 import { useScreenMetrics } from '../../theme/use-screen-metrics';
 import { useSendChallenge } from '../challenges/use-send-challenge';
-import { useShareDailyResult } from '../daily/use-share-daily-result';
+import { formatDailyShareText } from '../daily/daily-text';
+import { useIsTodaysDaily } from '../daily/use-is-todays-daily';
 
 interface ResultActionsProps {
   run: StoredRun;
@@ -22,9 +24,14 @@ export function ResultActions({ run, sendsChallenge }: ResultActionsProps): Reac
   const navigation = useRootNavigation();
   const { isNarrow, hasLargeText } = useScreenMetrics();
   const { sendChallenge, isSending, errorMessage } = useSendChallenge(run);
-  const shareDailyResult = useShareDailyResult(run);
+  const { sharing } = useServices();
+  const isTodaysDaily = useIsTodaysDaily(run);
 
-  const sendRequestedChallenge = useEffectEvent(sendChallenge);
+  // Clearing the parameter prevents a second share sheet when the screen's effects remount after a later run.
+  const sendRequestedChallenge = useEffectEvent(() => {
+    sendChallenge();
+    navigation.setParams({ sendsChallenge: false });
+  });
   useEffect(() => {
     if (sendsChallenge) {
       sendRequestedChallenge();
@@ -37,29 +44,33 @@ export function ResultActions({ run, sendsChallenge }: ResultActionsProps): Reac
 
   const isDaily = run.mode === 'daily';
   const canChallenge = run.mode !== 'practice' && run.status !== 'rejected';
+  const hasThreeSecondaryActions = isTodaysDaily && canChallenge;
   return (
     <>
       {errorMessage !== null && <Notice isError icon={CircleAlert} title={errorMessage} />}
       {isDaily ? (
-        <Button label="Share result" icon={Share} onPress={shareDailyResult} />
+        <Button label="Share result" icon={Share} onPress={() => sharing.shareText(formatDailyShareText(run))} />
       ) : (
         <Button label={run.mode === 'practice' ? 'Try a new board' : 'Retake'} icon={RotateCcw} onPress={retakeTest} />
       )}
       <ButtonRow>
         {/* The daily intro states the date and whether the run is practice, which can change at midnight. */}
-        {run.dailyDate !== null && (
-          <Button variant="secondary" label="Practice" onPress={() => navigation.replace('DailyIntro')} />
+        {isTodaysDaily && (
+          <Button variant="secondary" label="Practice" onPress={() => navigation.popTo('DailyIntro')} />
         )}
         {canChallenge && (
           <Button
             variant="secondary"
-            label={isDaily || hasLargeText ? 'Challenge' : 'Challenge a friend'}
-            icon={isDaily && isNarrow ? undefined : Swords}
+            label={hasThreeSecondaryActions || hasLargeText ? 'Challenge' : 'Challenge a friend'}
+            icon={hasThreeSecondaryActions && isNarrow ? undefined : Swords}
             isBusy={isSending}
             onPress={sendChallenge}
           />
         )}
-        <Button variant="secondary" label="Home" onPress={() => navigation.popTo('Home')} />
+        {/* With large text a third button would need a row of its own, and Close leaves the screen too. */}
+        {!(hasThreeSecondaryActions && hasLargeText) && (
+          <Button variant="secondary" label="Home" onPress={() => navigation.popTo('Home')} />
+        )}
       </ButtonRow>
     </>
   );

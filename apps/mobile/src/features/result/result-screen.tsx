@@ -11,6 +11,7 @@ import { formatDailyDate } from '../../text/dates';
 import { formatScore } from '../../text/numbers';
 import { TEST_DESCRIPTIONS } from '../../text/test-descriptions';
 import { ResultActions } from './result-actions';
+import { ResultLinks } from './result-links';
 import { RunReport } from './run-report';
 import { usePercentile } from './use-percentile';
 
@@ -34,13 +35,18 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
       header={
         <ScreenHeader
           title={run === null ? undefined : getTitle(run)}
-          onClose={() => navigation.popTo('Home')}
+          onClose={() => navigation.goBack()}
           action={run && run.dailyDate === null && <ShareScoreButton run={run} />}
         />
       }
       footer={run && <ResultActions run={run} sendsChallenge={sendsChallenge} />}
     >
-      {run && <RunReport run={run} />}
+      {run && (
+        <>
+          <RunReport run={run} />
+          <ResultLinks run={run} />
+        </>
+      )}
     </ScrollScreen>
   );
 }

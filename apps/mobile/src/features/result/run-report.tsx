@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Reveal } from '../../components/reveal';
+import { CARD_STAGGER_MS, Reveal } from '../../components/reveal';
 import { getRunStatusLabel, RunStatusChip } from '../../components/run-status-chip';
 import { ScoreValue } from '../../components/score-value';
 import { useAnnouncement } from '../../components/use-announcement';
@@ -17,7 +17,6 @@ import { TrialsCard } from './trials-card';
 
 /** The screen's margins and the longest unit beside the number. */
 const RESERVED_SCORE_WIDTH = 110;
-const CARD_STAGGER_MS = 100;
 
 /** A run's score, status, percentile and trials, as the children of a `ScrollScreen`. */
 export function RunReport({ run }: { run: StoredRun }): ReactElement {

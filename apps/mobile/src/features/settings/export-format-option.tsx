@@ -4,8 +4,8 @@ import FileBraces from 'lucide-react-native/icons/file-braces';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Option } from '../../components/option';
 import { Text } from '../../components/text';
-import { Touchable } from '../../components/touchable';
 import type { ExportFormat } from '../../export/export-file';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
@@ -28,11 +28,11 @@ export function ExportFormatOption({ format, isSelected, onSelect }: ExportForma
   const { icon: FormatIcon, name, description } = FORMAT_APPEARANCES[format];
   const SelectionIcon = isSelected ? CircleCheck : Circle;
   return (
-    <Touchable
+    <Option
       role="radio"
       label={`${name}. ${description}`}
-      aria-checked={isSelected}
-      onPress={onSelect}
+      isSelected={isSelected}
+      onSelect={onSelect}
       style={[
         styles.option,
         { backgroundColor: palette.surface, borderColor: isSelected ? palette.text : palette.surface },
@@ -46,7 +46,7 @@ export function ExportFormatOption({ format, isSelected, onSelect }: ExportForma
         </Text>
       </View>
       <SelectionIcon color={isSelected ? palette.text : palette.mutedText} size={ICON_SIZE} />
-    </Touchable>
+    </Option>
   );
 }
 

@@ -8,9 +8,7 @@ import { Notice } from '../../components/notice';
 import { RowGroup } from '../../components/row-group';
 import { SectionLabel } from '../../components/section-label';
 import { useRootNavigation } from '../../navigation/routes';
-import { useHaptics } from '../../session/use-haptics';
 import { useSettings, useUpdateSettings } from '../../session/use-settings';
-import type { BoardThemeId } from '../../theme/board-themes';
 import { LIGHT_PALETTE } from '../../theme/palettes';
 import { usePalette } from '../../theme/use-palette';
 import { ThemePicker } from './theme-picker';
@@ -19,20 +17,17 @@ import { ThemePicker } from './theme-picker';
 export function Preferences(): ReactElement {
   const palette = usePalette();
   const navigation = useRootNavigation();
-  const playHaptic = useHaptics();
   const { themeId, haptics, displayName, displayNameError } = useSettings();
   const settingsUpdate = useUpdateSettings();
   const openDisplayName = (): void => navigation.navigate('DisplayName');
 
-  function selectTheme(nextThemeId: BoardThemeId): void {
-    playHaptic('selection');
-    settingsUpdate.mutate({ themeId: nextThemeId });
-  }
-
   return (
     <>
       <SectionLabel>Board theme</SectionLabel>
-      <ThemePicker selectedThemeId={themeId} onSelect={selectTheme} />
+      <ThemePicker
+        selectedThemeId={themeId}
+        onSelect={(nextThemeId) => settingsUpdate.mutate({ themeId: nextThemeId })}
+      />
       {settingsUpdate.isError && (
         <Notice
           icon={CircleAlert}

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card } from '../../components/card';
+import { Option } from '../../components/option';
 import { Text } from '../../components/text';
-import { Touchable } from '../../components/touchable';
 import { BOARD_THEME_IDS, BOARD_THEMES, type BoardTheme, type BoardThemeId } from '../../theme/board-themes';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { usePalette } from '../../theme/use-palette';
@@ -13,6 +13,7 @@ import { useScreenMetrics } from '../../theme/use-screen-metrics';
 const GRID_SIZE = 3;
 const LIT_CELLS = [1, 3, 8];
 const SWATCH_SIZE = 72;
+const MAX_RING_SIZE = 96;
 const CELL_SIZE = 15;
 const CELL_PITCH = 18;
 const GRID_INSET = (SWATCH_SIZE - CELL_SIZE - (GRID_SIZE - 1) * CELL_PITCH) / 2;
@@ -51,12 +52,12 @@ export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): Re
           const theme = BOARD_THEMES[themeId];
           const isSelected = themeId === selectedThemeId;
           return (
-            <Touchable
+            <Option
               key={themeId}
               role="radio"
               label={theme.name}
-              aria-checked={isSelected}
-              onPress={() => onSelect(themeId)}
+              isSelected={isSelected}
+              onSelect={() => onSelect(themeId)}
               style={[styles.option, { width: hasLargeText ? '48%' : '24%' }]}
             >
               <View style={[styles.ring, { borderColor: isSelected ? palette.text : 'transparent' }]}>
@@ -65,7 +66,7 @@ export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): Re
               <Text variant="caption" weight={isSelected ? 'semibold' : 'medium'} isMuted={!isSelected} isCentered>
                 {theme.name}
               </Text>
-            </Touchable>
+            </Option>
           );
         })}
       </View>
@@ -79,7 +80,7 @@ export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): Re
 const styles = StyleSheet.create({
   card: { padding: SPACING.medium },
   options: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.gap },
-  option: { gap: SPACING.tiny },
-  ring: { aspectRatio: 1, padding: 2, borderWidth: 2, borderRadius: '29%' },
+  option: { alignItems: 'center', gap: SPACING.tiny },
+  ring: { width: '100%', maxWidth: MAX_RING_SIZE, aspectRatio: 1, padding: 2, borderWidth: 2, borderRadius: '29%' },
   note: { paddingHorizontal: SPACING.tiny, paddingBottom: SPACING.tiny },
 });

@@ -6,6 +6,7 @@ import { NetworkError } from '../../../src/api/errors';
 import { ChallengesScreen } from '../../../src/features/challenges/challenges-screen';
 import { renderScreen } from '../../support/render';
 import { renderApp } from '../../support/render-app';
+import { renderScenario } from '../../support/render-scenario';
 
 /** Serves one sent challenge of 240 ms, with a result from Player1, Player2 and so on for each of `scores`. */
 function createServicesWithResults(scores: number[], challengeFields = {}) {
@@ -65,6 +66,19 @@ describe('Sent', () => {
 
     expect(await screen.findByText(/Link expired/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Share/ })).toBeNull();
+  });
+
+  test('shows the time of the saved list when a refresh fails', async () => {
+    await renderScenario('challenges-sent-cached');
+
+    expect(await screen.findByText(/^Last updated: Today/)).toBeOnTheScreen();
+  });
+
+  test('keeps the saved results when a refresh fails', async () => {
+    await renderScenario('challenges-sent-cached');
+
+    await screen.findByText('Couldn’t check for results');
+    expect(screen.getByLabelText('north_star: 209 ms. They won')).toBeOnTheScreen();
   });
 
   test('Retry loads the list after a network failure', async () => {

@@ -20,12 +20,19 @@ test.each(['K7M2QX9P', ' k7m2 qx9p ', 'https://benchmark.example/c/K7M2QX9P'])(
   },
 );
 
-test('shows an inline error for a malformed code, and keeps the text', async () => {
+test('shows an inline error for a malformed code', async () => {
   await renderScreen('EnterCode', EnterCodeScreen);
 
   await submitText('K7M2');
 
   expect(screen.getByText(/A code has 8 letters and digits/)).toBeOnTheScreen();
+});
+
+test('keeps a malformed code in the field', async () => {
+  await renderScreen('EnterCode', EnterCodeScreen);
+
+  await submitText('K7M2');
+
   expect(screen.getByLabelText('Code or link')).toHaveDisplayValue('K7M2');
 });
 

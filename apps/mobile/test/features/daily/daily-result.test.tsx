@@ -3,8 +3,9 @@ import { FakeServices } from '../../../dev/fakes/fake-services';
 import { createFakeRun } from '../../../dev/fakes/seed-database';
 import { DailyPathCard } from '../../../src/features/daily/daily-path-card';
 import { DailyRankChip } from '../../../src/features/daily/daily-rank-chip';
-import { useShareDailyResult } from '../../../src/features/daily/use-share-daily-result';
-import { renderSessionHook, renderWithSession } from '../../support/render';
+import { ResultScreen } from '../../../src/features/result/result-screen';
+import { pressButton } from '../../support/press-button';
+import { renderScreen, renderWithSession } from '../../support/render';
 
 const RUN = {
   ...createFakeRun(new FakeServices(), { dailyDate: '2027-03-17', reactionTimesMs: [210, 250, 190, 300, 230] }),
@@ -19,12 +20,19 @@ describe('DailyPathCard', () => {
     expect(screen.getByLabelText('Trial 3: 1 of 1 correct. Speed: Fast')).toBeOnTheScreen();
   });
 
-  test('Copy writes the share text and shows "Copied"', async () => {
+  test('Copy writes the share text', async () => {
     const { services } = await renderWithSession(<DailyPathCard run={RUN} />);
 
     await userEvent.press(screen.getByRole('button', { name: 'Copy' }));
 
     expect(services.clipboard.text).toMatch(SHARE_TEXT_PATTERN);
+  });
+
+  test('Copy shows "Copied"', async () => {
+    const { services } = await renderWithSession(<DailyPathCard run={RUN} />);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Copy' }));
+
     expect(services.toast.titles).toEqual(['Copied']);
   });
 
@@ -38,10 +46,10 @@ describe('DailyPathCard', () => {
   });
 });
 
-test('useShareDailyResult opens the share sheet with the share text', async () => {
-  const { result, services } = await renderSessionHook(() => useShareDailyResult(RUN));
+test('"Share result" opens the share sheet with the share text', async () => {
+  const { services } = await renderScreen('Result', ResultScreen, { runs: [RUN], params: { runId: RUN.id } });
 
-  result.current();
+  await pressButton('Share result');
 
   expect(services.sharing.texts).toEqual([expect.stringMatching(SHARE_TEXT_PATTERN)]);
 });

@@ -88,6 +88,12 @@ test('shares one challenge link when opened with sendsChallenge', async () => {
   expect(services.sharing.texts).toEqual([expect.stringContaining('https://benchmark.example/c/')]);
 });
 
+test('clears sendsChallenge once it has been handled', async () => {
+  const { navigation } = await renderResult({ sendsChallenge: true });
+
+  expect(navigation.getCurrentRoute().params.sendsChallenge).toBe(false);
+});
+
 test('starts a free run of the same test on Retake', async () => {
   const { navigation } = await renderResult();
 

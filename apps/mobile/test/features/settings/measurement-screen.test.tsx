@@ -1,7 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FakeServices } from '../../../dev/fakes/fake-services';
+import { createFakeRun } from '../../../dev/fakes/seed-database';
 import { MeasurementScreen } from '../../../src/features/settings/measurement/measurement-screen';
 import { pressButton } from '../../support/press-button';
 import { renderScreen } from '../../support/render';
+
+test('opens on the formula of the most recently played test', async () => {
+  const services = new FakeServices();
+
+  await renderScreen('Measurement', MeasurementScreen, {
+    services,
+    runs: [createFakeRun(services, { test: 'filter' })],
+  });
+
+  expect(await screen.findByRole('heading', { name: 'Median go time − mean stop delay' })).toBeOnTheScreen();
+});
 
 test('shows the formula of the selected test', async () => {
   await renderScreen('Measurement', MeasurementScreen);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, CardCaption } from '../../../components/card';
 import { Text } from '../../../components/text';
 import { getTintColor } from '../../../theme/colors';
-import { RADIUS, SPACING } from '../../../theme/tokens';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/use-palette';
 import { useScreenMetrics } from '../../../theme/use-screen-metrics';
 import { SCORE_FORMULAS, type ExampleTerm } from './score-formulas';
@@ -22,7 +22,12 @@ function TermTile({ term, hue }: { term: ExampleTerm; hue: string }): ReactEleme
           : { backgroundColor: palette.surfaceElevated, borderColor: palette.surfaceElevated },
       ]}
     >
-      <Text variant={isNarrow ? 'callout' : 'body'} weight="semibold" color={isScore ? hue : palette.text}>
+      <Text
+        variant={isNarrow ? 'callout' : 'body'}
+        weight="semibold"
+        color={isScore ? hue : palette.text}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {text}
       </Text>
       {caption !== undefined && (

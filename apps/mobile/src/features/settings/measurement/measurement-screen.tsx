@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../../components/screen-header';
 import { SectionLabel } from '../../../components/section-label';
 import { TestTabs } from '../../../components/test-tabs';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useLatestTest } from '../../../queries/history';
 import { SPACING } from '../../../theme/tokens';
 import { usePalette } from '../../../theme/use-palette';
 import { FormulaCard } from './formula-card';
@@ -16,15 +17,18 @@ import { LatencyCard } from './latency-card';
 import { PercentileCard } from './percentile-card';
 import { VerificationCard } from './verification-card';
 
+/** Opens on the formula of the most recently played test. */
 export function MeasurementScreen({ navigation }: ScreenProps<'Measurement'>): ReactElement {
   const palette = usePalette();
-  const [test, setTest] = useState<TestId>('reaction');
+  const latestTest = useLatestTest().data;
+  const [selectedTest, setSelectedTest] = useState<TestId | null>(null);
+  const test = selectedTest ?? latestTest ?? 'reaction';
   const hue = palette.testHues[test];
   return (
     <ScrollScreen header={<ScreenHeader title="How scores are measured" />}>
       <SectionLabel>The score</SectionLabel>
       <View style={styles.fullWidth}>
-        <TestTabs selectedTest={test} onSelect={setTest} />
+        <TestTabs selectedTest={test} onSelect={setSelectedTest} />
       </View>
       <FormulaCard test={test} />
       <SectionLabel>The percentile</SectionLabel>
