@@ -6,7 +6,7 @@ import { readShapes, tapPoints, waitForLayer, waitForShapes, type Shape } from '
 /** Above the 100 ms under which a tap is an anticipation. */
 const REACTION_DELAY_MS = 200;
 /** A layer's onset is the vsync after the frame that draws it, and an earlier tap is ignored. */
-const ONSET_MARGIN_MS = 100;
+export const ONSET_MARGIN_MS = 100;
 /** In Filter, a stop signal that comes later than this after the arrow cannot cancel the tap. */
 const STOP_DEADLINE_MS = 175;
 

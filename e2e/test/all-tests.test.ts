@@ -9,7 +9,7 @@ let page: Page;
 
 test.beforeEach(async ({ openDevice }) => {
   page = await openDevice();
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
 });
 
 test('verifies a Filter run', { tag: '@slow' }, async () => {

@@ -8,31 +8,35 @@ import { beginTest, completeFirstLaunch, getHeading, getLabeledElement, shareCha
 test('a challenge shows the friend the same positions in the same order, and names the better score', async ({
   openDevice,
 }) => {
-  const alice = await openDevice();
-  await completeFirstLaunch(alice, 'Alice');
-  await beginTest(alice, 'precision');
-  const aliceDots = await playRun(alice, createPrecisionPlayer(0));
-  const link = await shareChallenge(alice);
+  const playerPage = await openDevice();
+  await completeFirstLaunch(playerPage, 'north_star');
+  await beginTest(playerPage, 'precision');
+  const playerDots = await playRun(playerPage, createPrecisionPlayer(0));
+  const link = await shareChallenge(playerPage);
 
   const player = createPrecisionPlayer(18);
-  const { page: bob, stimuli: bobDots } = await playChallenge(openDevice, { link, displayName: 'Bob', player });
+  const { page: friendPage, stimuli: friendDots } = await playChallenge(openDevice, {
+    link,
+    displayName: 'quickdraw',
+    player,
+  });
 
-  expect(aliceDots).toHaveLength(10);
-  expect(bobDots).toEqual(aliceDots);
-  await expect(getHeading(bob, 'Alice wins')).toBeVisible();
-  await expect(getLabeledElement(bob, /^Alice: 0\.\d\d ?%, winner$/)).toBeVisible();
-  await expect(getLabeledElement(bob, /^You: [45]\.\d\d ?%$/)).toBeVisible();
+  expect(playerDots).toHaveLength(10);
+  expect(friendDots).toEqual(playerDots);
+  await expect(getHeading(friendPage, 'north_star wins')).toBeVisible();
+  await expect(getLabeledElement(friendPage, /^north_star: 0\.\d\d ?%, winner$/)).toBeVisible();
+  await expect(getLabeledElement(friendPage, /^You: [45]\.\d\d ?%$/)).toBeVisible();
 });
 
 test('a challenge link older than 30 days cannot be opened', async ({ openDevice, server }) => {
-  const alice = await openDevice();
-  await completeFirstLaunch(alice, 'Alice');
-  await playShortestRun(alice);
-  const link = await shareChallenge(alice);
+  const playerPage = await openDevice();
+  await completeFirstLaunch(playerPage, 'north_star');
+  await playShortestRun(playerPage);
+  const link = await shareChallenge(playerPage);
   server.advanceDate(30 * DAY_MS);
 
-  const bob = await openDevice({ link });
-  await completeFirstLaunch(bob, 'Bob');
+  const friendPage = await openDevice({ link });
+  await completeFirstLaunch(friendPage, 'quickdraw');
 
-  await expect(getHeading(bob, 'This challenge can’t be opened')).toBeVisible();
+  await expect(getHeading(friendPage, 'This challenge can’t be opened')).toBeVisible();
 });

@@ -16,42 +16,42 @@ import {
 test('only the first daily attempt counts: a better second one is practice, and Rankings still list 7', async ({
   openDevice,
 }) => {
-  const alice = await openDevice();
-  await completeFirstLaunch(alice, 'Alice');
-  await playDaily(alice, 7);
-  await expectVerified(alice);
+  const playerPage = await openDevice();
+  await completeFirstLaunch(playerPage, 'north_star');
+  await playDaily(playerPage, 7);
+  await expectVerified(playerPage);
 
-  await pressButtons(alice, 'Home', 'Practice', 'Begin practice');
-  await playRun(alice, createRecallPlayer(8));
+  await pressButtons(playerPage, 'Home', 'Practice', 'Begin practice');
+  await playRun(playerPage, createRecallPlayer(8));
 
-  await expect(getLabeledElement(alice, '8 cells')).toBeVisible();
-  await pressButtons(alice, 'Home');
-  await expect(getText(alice, 'Played ✓ 7 cells · now practice')).toBeVisible();
-  const bob = await openDevice();
-  await completeFirstLaunch(bob, 'Bob');
-  await openRankings(bob, 'Daily');
-  await expect(getLabeledElement(bob, /^Rank /)).toHaveAttribute(
+  await expect(getLabeledElement(playerPage, '8 cells')).toBeVisible();
+  await pressButtons(playerPage, 'Home');
+  await expect(getText(playerPage, 'Played ✓ 7 cells · now practice')).toBeVisible();
+  const friendPage = await openDevice();
+  await completeFirstLaunch(friendPage, 'quickdraw');
+  await openRankings(friendPage, 'Daily');
+  await expect(getLabeledElement(friendPage, /^Rank /)).toHaveAttribute(
     'aria-label',
-    /^Rank 1, Alice, 7 cells(, restarted)?$/,
+    /^Rank 1, north_star, 7 cells(, restarted)?$/,
   );
 });
 
 test('two devices on the same UTC date see the same daily flashes, cell for cell', async ({ openDevice }) => {
   // The local date is 14 March in Honolulu and 15 March in Tokyo.
-  const alice = await openDevice({ timezoneId: 'Pacific/Honolulu' });
-  const bob = await openDevice({ timezoneId: 'Asia/Tokyo' });
-  await completeFirstLaunch(alice, 'Alice');
-  await completeFirstLaunch(bob, 'Bob');
+  const playerPage = await openDevice({ timezoneId: 'Pacific/Honolulu' });
+  const friendPage = await openDevice({ timezoneId: 'Asia/Tokyo' });
+  await completeFirstLaunch(playerPage, 'north_star');
+  await completeFirstLaunch(friendPage, 'quickdraw');
 
-  const [aliceFlashes, bobFlashes] = await Promise.all([playDaily(alice, 4), playDaily(bob, 4)]);
+  const [playerFlashes, friendFlashes] = await Promise.all([playDaily(playerPage, 4), playDaily(friendPage, 4)]);
 
-  expect(aliceFlashes.map((cells) => cells.length)).toEqual([3, 4, 5, 5, 5]);
-  expect(bobFlashes).toEqual(aliceFlashes);
+  expect(playerFlashes.map((cells) => cells.length)).toEqual([3, 4, 5, 5, 5]);
+  expect(friendFlashes).toEqual(playerFlashes);
 });
 
 test('shares the daily result as a path grid', async ({ openDevice }) => {
   const page = await openDevice();
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
   await playDaily(page, 3);
 
   const text = await shareText(page, 'Share result');

@@ -25,56 +25,60 @@ const DELETIONS = [
 
 for (const { title, deleteData } of DELETIONS) {
   test(`${title} removes the player from another player’s Daily rankings`, async ({ openDevice }) => {
-    const alice = await openDevice();
-    await completeFirstLaunch(alice, 'Alice');
-    await playDaily(alice, 0);
-    await expectVerified(alice);
-    const bob = await openDevice();
-    await completeFirstLaunch(bob, 'Bob');
-    await openRankings(bob, 'Daily');
-    await expect(getLabeledElement(bob, /^Rank 1, Alice, /)).toBeVisible();
+    const playerPage = await openDevice();
+    await completeFirstLaunch(playerPage, 'north_star');
+    await playDaily(playerPage, 0);
+    await expectVerified(playerPage);
+    const friendPage = await openDevice();
+    await completeFirstLaunch(friendPage, 'quickdraw');
+    await openRankings(friendPage, 'Daily');
+    await expect(getLabeledElement(friendPage, /^Rank 1, north_star, /)).toBeVisible();
 
-    await pressButtons(alice, 'Home');
-    await deleteData(alice);
+    await pressButtons(playerPage, 'Home');
+    await deleteData(playerPage);
 
-    await pressButtons(bob, 'Back');
-    await openRankings(bob, 'Daily');
-    await expect(getHeading(bob, 'No scores yet')).toBeVisible();
+    await pressButtons(friendPage, 'Back');
+    await openRankings(friendPage, 'Daily');
+    await expect(getHeading(friendPage, 'No scores yet')).toBeVisible();
   });
 
   test(`${title} removes the sender’s challenge from a friend’s Received list`, async ({ openDevice }) => {
-    const alice = await openDevice();
-    await completeFirstLaunch(alice, 'Alice');
-    await playShortestRun(alice);
-    const bob = await openDevice({ link: await shareChallenge(alice) });
-    await completeFirstLaunch(bob, 'Bob');
-    await expect(getText(bob, 'From Alice')).toBeVisible();
-    await pressButtons(bob, 'Back', 'Challenges');
-    await selectTab(bob, 'Received');
-    await expect(getButton(bob, /^Alice, Visual Memory/)).toBeVisible();
+    const playerPage = await openDevice();
+    await completeFirstLaunch(playerPage, 'north_star');
+    await playShortestRun(playerPage);
+    const friendPage = await openDevice({ link: await shareChallenge(playerPage) });
+    await completeFirstLaunch(friendPage, 'quickdraw');
+    await expect(getText(friendPage, 'From north_star')).toBeVisible();
+    await pressButtons(friendPage, 'Back', 'Challenges');
+    await selectTab(friendPage, 'Received');
+    await expect(getButton(friendPage, /^north_star, Visual Memory/)).toBeVisible();
 
-    await pressButtons(alice, 'Home');
-    await deleteData(alice);
+    await pressButtons(playerPage, 'Home');
+    await deleteData(playerPage);
 
-    await pressButtons(bob, 'Back', 'Challenges');
-    await selectTab(bob, 'Received');
-    await expect(getHeading(bob, 'No challenges received')).toBeVisible();
+    await pressButtons(friendPage, 'Back', 'Challenges');
+    await selectTab(friendPage, 'Received');
+    await expect(getHeading(friendPage, 'No challenges received')).toBeVisible();
   });
 
   test(`${title} removes the friend from the sender’s list of results`, async ({ openDevice, server }) => {
-    const alice = await openDevice();
-    await completeFirstLaunch(alice, 'Alice');
-    const { link } = await createSimulatedChallenge(server.url, await waitForToken(alice));
-    const { page: bob } = await playChallenge(openDevice, { link, displayName: 'Bob', player: createRecallPlayer(0) });
-    await expectVerified(bob);
-    await pressButtons(alice, /^Challenges/);
-    await expect(getLabeledElement(alice, /^Bob: 0 cells\. You won/)).toBeVisible();
+    const playerPage = await openDevice();
+    await completeFirstLaunch(playerPage, 'north_star');
+    const { link } = await createSimulatedChallenge(server.url, await waitForToken(playerPage));
+    const { page: friendPage } = await playChallenge(openDevice, {
+      link,
+      displayName: 'quickdraw',
+      player: createRecallPlayer(0),
+    });
+    await expectVerified(friendPage);
+    await pressButtons(playerPage, /^Challenges/);
+    await expect(getLabeledElement(playerPage, /^quickdraw: 0 cells\. You won/)).toBeVisible();
 
-    await pressButtons(bob, 'Home');
-    await deleteData(bob);
+    await pressButtons(friendPage, 'Home');
+    await deleteData(friendPage);
 
-    await pressButtons(alice, 'Back', /^Challenges/);
-    await expect(getText(alice, 'No results yet')).toBeVisible();
-    await expect(getLabeledElement(alice, /^Bob: /)).toBeHidden();
+    await pressButtons(playerPage, 'Back', /^Challenges/);
+    await expect(getText(playerPage, 'No results yet')).toBeVisible();
+    await expect(getLabeledElement(playerPage, /^quickdraw: /)).toBeHidden();
   });
 }

@@ -21,16 +21,16 @@ let page: Page;
 
 test.beforeEach(async ({ openDevice }) => {
   page = await openDevice();
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
   await playShortestRun(page);
   await expectVerified(page);
 });
 
 /** Starts on Result, and ends on Home. */
-async function expectAliceInRankings(): Promise<void> {
+async function expectPlayerInRankings(): Promise<void> {
   await pressButtons(page, 'Home');
   await openRankings(page, 'Visual Memory');
-  await expect(getLabeledElement(page, 'Rank 1, Alice, 0 cells')).toBeVisible();
+  await expect(getLabeledElement(page, 'Rank 1, north_star, 0 cells')).toBeVisible();
   await pressButtons(page, 'Back');
 }
 
@@ -40,7 +40,7 @@ function findValueNames(text: string, values: Record<string, string>): string[] 
 }
 
 test('deleting one run removes it from History and from Rankings', async () => {
-  await expectAliceInRankings();
+  await expectPlayerInRankings();
 
   await deleteOnlyRun(page);
 
@@ -51,25 +51,25 @@ test('deleting one run removes it from History and from Rankings', async () => {
 });
 
 test('deleting all data opens First launch and removes the previous name from Rankings', async () => {
-  await expectAliceInRankings();
+  await expectPlayerInRankings();
 
   await deleteAllData(page);
 
-  await completeFirstLaunch(page, 'Bob');
+  await completeFirstLaunch(page, 'quickdraw');
   await openRankings(page, 'Visual Memory');
   await expect(getHeading(page, 'No scores yet')).toBeVisible();
 });
 
 test('deleting all data leaves no identity, name, token or run on the server or the device', async ({ server }) => {
   await shareChallenge(page);
-  await expectAliceInRankings();
+  await expectPlayerInRankings();
   const token = await waitForToken(page);
   const [storedValues] = await queryServerDatabase(
     server.databaseUrl,
     `SELECT identity_id AS "identityId", runs.id AS "runId", seed, challenges.id AS "challengeId"
      FROM runs JOIN challenges ON run_id = runs.id`,
   );
-  const values = { ...storedValues, name: 'Alice', token, tokenHash: hash('sha256', token) };
+  const values = { ...storedValues, name: 'north_star', token, tokenHash: hash('sha256', token) };
   const searchServer = async () => findValueNames(await dumpServerTables(server.databaseUrl), values);
   const searchDevice = async () => findValueNames(await dumpDeviceStorage(page), values);
   expect(await searchServer()).toEqual(['identityId', 'runId', 'seed', 'challengeId', 'name', 'tokenHash']);

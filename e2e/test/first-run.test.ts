@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { tapPoints, waitForLayer, waitForShapes } from '../support/board';
 import { test } from '../support/fixtures';
-import { playReactionTrial } from '../support/players';
+import { ONSET_MARGIN_MS, playReactionTrial } from '../support/players';
 import { expectVerified, playRun, playShortestRun } from '../support/runs';
 import {
   beginTest,
@@ -18,7 +18,7 @@ test.describe('with sample players', () => {
 
   test('goes from first launch through five trials to a verified score on the curve', async ({ openDevice }) => {
     const page = await openDevice();
-    await completeFirstLaunch(page, 'Alice');
+    await completeFirstLaunch(page, 'north_star');
     await beginTest(page, 'reaction');
 
     const stimuli = await playRun(page, playReactionTrial);
@@ -32,7 +32,7 @@ test.describe('with sample players', () => {
 
 test('keeps the run and the identity across a reload', async ({ openDevice }) => {
   const page = await openDevice();
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
   await playShortestRun(page);
   await expectVerified(page);
 
@@ -47,7 +47,7 @@ test('says that rankings are unavailable after an offline first launch', async (
   const page = await openDevice();
   await page.context().setOffline(true);
 
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
 
   await expect(getText(page, 'Rankings unavailable')).toBeVisible();
 });
@@ -55,11 +55,13 @@ test('says that rankings are unavailable after an offline first launch', async (
 test('a false start offline shows "Too soon" and restarts the trial without counting it', async ({ openDevice }) => {
   const page = await openDevice();
   await page.context().setOffline(true);
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
   await beginTest(page, 'reaction');
   await expect(getButton(page, 'Quit')).toBeVisible();
 
-  await tapPoints(page, await waitForShapes(page, 'layer-red'));
+  const redShapes = await waitForShapes(page, 'layer-red');
+  await page.waitForTimeout(ONSET_MARGIN_MS);
+  await tapPoints(page, redShapes);
 
   expect(await waitForLayer(page, 'idle')).toBe(true);
   await expect(getText(page, 'Too soon')).toBeVisible();

@@ -19,18 +19,18 @@ const UNAVAILABLE_TITLE = 'This challenge can’t be opened';
 let challenge: SimulatedChallenge;
 
 test.beforeEach(async ({ server }) => {
-  challenge = await createSimulatedChallenge(server.url, await createIdentity(server.url, 'Alice'));
+  challenge = await createSimulatedChallenge(server.url, await createIdentity(server.url, 'north_star'));
 });
 
 async function expectChallengeIntro(page: Page): Promise<void> {
   await expect(getHeading(page, 'Same board as your friend')).toBeVisible();
-  await expect(getText(page, 'From Alice')).toBeVisible();
+  await expect(getText(page, 'From north_star')).toBeVisible();
 }
 
 test('opens a link that launched the app after first launch', async ({ openDevice }) => {
   const page = await openDevice({ link: challenge.link });
 
-  await completeFirstLaunch(page, 'Bob');
+  await completeFirstLaunch(page, 'quickdraw');
 
   await expectChallengeIntro(page);
 });
@@ -40,7 +40,7 @@ test.describe('in the running app', () => {
 
   test.beforeEach(async ({ openDevice }) => {
     page = await openDevice();
-    await completeFirstLaunch(page, 'Bob');
+    await completeFirstLaunch(page, 'quickdraw');
   });
 
   test('opens a link that is 29 days old', async ({ server }) => {
@@ -118,7 +118,7 @@ test.describe('without the app', () => {
   test('the link’s web page shows the sender, the test and the code', async ({ page }) => {
     await page.goto(challenge.link);
 
-    await expect(getText(page, 'Alice challenges you')).toBeVisible();
+    await expect(getText(page, 'north_star challenges you')).toBeVisible();
     await expect(getHeading(page, 'Visual Memory')).toBeVisible();
     await expect(getText(page, challenge.id)).toBeVisible();
   });

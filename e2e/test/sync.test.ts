@@ -14,7 +14,7 @@ test(
   async ({ openDevice }) => {
     const page = await openDevice();
     await page.context().setOffline(true);
-    await completeFirstLaunch(page, 'Alice');
+    await completeFirstLaunch(page, 'north_star');
     await playShortestRun(page);
     // A real wait: a fake clock controls only the timers created after it, and a run needs the real clock.
     await waitForDuration(OFFLINE_DURATION_MS);
@@ -32,7 +32,7 @@ test(
 
 test('a score altered by +1 in transit is rejected as not reproducible', async ({ openDevice }) => {
   const page = await openDevice();
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
   await page.route('**/submit-run', (route) => {
     const run = route.request().postDataJSON();
     return route.continue({ postData: { ...run, score: run.score + 1 } });
@@ -46,7 +46,7 @@ test('a score altered by +1 in transit is rejected as not reproducible', async (
 
 test('a run whose first response is lost ends Verified, with one row', async ({ openDevice, server }) => {
   const page = await openDevice();
-  await completeFirstLaunch(page, 'Alice');
+  await completeFirstLaunch(page, 'north_star');
   const lostResponses: unknown[] = [];
   await page.route(
     '**/submit-run',
