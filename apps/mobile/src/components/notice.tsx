@@ -24,7 +24,7 @@ export function Notice({ icon: Icon, title, message, isError, action }: NoticePr
   const { hasLargeText } = useScreenMetrics();
   useAnnouncement(isError ? `${title}. ${message ?? ''}` : null);
   const texts = (
-    <View style={styles.texts}>
+    <View style={[styles.texts, !hasLargeText && styles.inlineTexts]}>
       <Text variant="callout" weight="medium" color={isError ? palette.danger : palette.text}>
         {title}
       </Text>
@@ -61,7 +61,8 @@ export function Notice({ icon: Icon, title, message, isError, action }: NoticePr
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.margin, borderRadius: RADIUS.field },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.medium },
-  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.medium },
+  texts: { paddingVertical: SPACING.medium },
+  inlineTexts: { flex: 1 },
   stackedAction: { marginBottom: SPACING.medium },
   inlineAction: { minHeight: SIZE.touchTarget, minWidth: SIZE.touchTarget, justifyContent: 'center' },
 });

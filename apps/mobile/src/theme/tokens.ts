@@ -16,7 +16,7 @@ export const FONT_FAMILIES = {
 
 /** Each `lineHeight` is at least 1.15 × `fontSize`, so that neither platform clips Geist's ascenders. */
 export const TEXT_STYLES = {
-  score: { fontFamily: FONT_FAMILIES.semibold, fontSize: 96, lineHeight: 112, letterSpacing: -3 },
+  score: { fontFamily: FONT_FAMILIES.semibold, fontSize: 96, lineHeight: 112, letterSpacing: -2 },
   display: { fontFamily: FONT_FAMILIES.semibold, fontSize: 38, lineHeight: 45, letterSpacing: -1.2 },
   title: { fontFamily: FONT_FAMILIES.semibold, fontSize: 30, lineHeight: 38, letterSpacing: -0.9 },
   heading: { fontFamily: FONT_FAMILIES.semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
