@@ -1,7 +1,7 @@
 import { PgBoss } from 'pg-boss';
 import type { Logger } from '../logger';
 
-export const MAINTENANCE_QUEUE = 'maintenance';
+const MAINTENANCE_QUEUE = 'maintenance';
 const EVERY_TEN_MINUTES = '*/10 * * * *';
 const POOL_SIZE = 2;
 

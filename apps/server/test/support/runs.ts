@@ -35,7 +35,7 @@ export function createOverdriveRun(tapIntervalMs: number, overrides = {}) {
   return createRunRequest(playScoredRun({ test: 'overdrive', seed: createFreeSeed(), player }), NOW, overrides);
 }
 
-export function getDailyFields(startedAt: Date) {
+function getDailyFields(startedAt: Date) {
   const { date, seed } = getDailyChallenge(startedAt);
   return { mode: 'daily', dailyDate: date, seed, startedAt: startedAt.toISOString() };
 }
