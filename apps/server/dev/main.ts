@@ -7,7 +7,8 @@ import { ensureDatabase } from './databases';
 import { addSamplePlayers } from './sample-players';
 
 const DEV_DATABASE_NAME = 'benchmark_dev';
-const PREVIEW_ORIGINS = ['http://localhost:8082', 'http://127.0.0.1:8082'];
+const PREVIEW_URL = 'http://localhost:8082';
+const PREVIEW_ORIGINS = [PREVIEW_URL, 'http://127.0.0.1:8082'];
 
 /** A phone reaches the server over the local network. */
 const ALL_INTERFACES = '0.0.0.0';
@@ -26,6 +27,7 @@ await addSamplePlayers(databaseUrl, new Date(), logger);
 const server = await startServer({ config, logger, getNow: () => new Date(), allowedOrigins: PREVIEW_ORIGINS });
 closeWithGrace(() => server.close());
 
+console.log(`Preview: ${PREVIEW_URL}`);
 for (const host of ['localhost', ...listLocalNetworkAddresses()]) {
   console.log(`Server: http://${host}:${config.PORT}`);
 }
