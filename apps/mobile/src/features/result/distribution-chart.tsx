@@ -16,6 +16,7 @@ import { ChartFrame, ChartLabel } from '../../components/charts/chart-frame';
 import { useRevealProgress } from '../../components/reveal';
 import { formatInteger, formatScore } from '../../text/numbers';
 import { usePalette } from '../../theme/use-palette';
+import { useScreenMetrics } from '../../theme/use-screen-metrics';
 
 export const DISTRIBUTION_CHART_HEIGHT = 142;
 const BASELINE_Y = DISTRIBUTION_CHART_HEIGHT - 24;
@@ -33,6 +34,7 @@ type Scale = ScaleLinear<number, number>;
 
 function Axis({ test, scaleX, width }: { test: TestId; scaleX: Scale; width: number }): ReactElement {
   const palette = usePalette();
+  const { isNarrow } = useScreenMetrics();
   const { decimalCount, unit } = getScoreScale(test);
   const ticks = scaleX
     .ticks(width / (test === 'overdrive' ? TICK_PITCH.wide : TICK_PITCH.narrow))
@@ -47,7 +49,8 @@ function Axis({ test, scaleX, width }: { test: TestId; scaleX: Scale; width: num
     if (unit === '%') {
       return `${tick}%`;
     }
-    return unit === 'ms' && tick === ticks.at(-1) ? formatScore(test, tick) : formatInteger(tick);
+    const hasUnit = unit === 'ms' && !isNarrow && tick === ticks.at(-1);
+    return hasUnit ? formatScore(test, tick) : formatInteger(tick);
   }
 
   return (
