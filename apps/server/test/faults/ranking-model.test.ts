@@ -1,15 +1,17 @@
 import { LEADERBOARD_PERIODS } from '@benchmark/contracts';
 import { createArray, getDailyChallenge } from '@benchmark/engine';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { runMaintenance } from '../../src/jobs/maintenance';
+import { createPlayer } from '../support/api-client';
 import { createExpectedLeaderboard, rankRuns } from '../support/reference-ranking';
-import { addDays, createOverdriveRun, createSimulatedDailyRun, createVisualRun } from '../support/runs';
-import { setUpServer } from '../support/test-server';
+import { addDays, createOverdriveRun, createSimulatedDailyRun, createVisualRun, NOW } from '../support/runs';
+import { startProcessWithClock } from '../support/server-processes';
+import { setUpDatabase } from '../support/test-database';
 
+const PROCESS_COUNT = 2;
 const PLAYER_COUNT = 10;
 const ROUND_COUNT = 40;
-
-const server = setUpServer();
 
 /** Visual Memory has many ties and negative sort keys; Overdrive spans all count levels. */
 const CREATE_RUN_BY_TEST = {
@@ -38,8 +40,15 @@ const roundArbitrary = fc.record({
   operationsByPlayer: fc.tuple(...createArray(PLAYER_COUNT, () => fc.array(operationArbitrary, { maxLength: 3 }))),
 });
 
-async function createModelPlayer() {
-  return { client: await server.createPlayer('Hancock'), displayName: 'Hancock', runs: [], playedDates: new Set() };
+async function createModelPlayer(serverUrl) {
+  const displayName = 'north_star';
+  return {
+    serverUrl,
+    client: await createPlayer(serverUrl, displayName),
+    displayName,
+    runs: [],
+    playedDates: new Set(),
+  };
 }
 
 async function expectNoContent(player, path) {
@@ -47,14 +56,14 @@ async function expectNoContent(player, path) {
 }
 
 const APPLY_BY_OPERATION_TYPE = {
-  async submitFree(player, { testId, level, ageDays, isRepeatBoard }) {
-    const startedAt = addDays(server.now, -ageDays).toISOString();
+  async submitFree(player, { testId, level, ageDays, isRepeatBoard }, now) {
+    const startedAt = addDays(now, -ageDays).toISOString();
     const run = CREATE_RUN_BY_TEST[testId](level, { startedAt, isRepeatBoard });
     expect((await player.client.submitRun(run)).status).toBe('verified');
     player.runs.push(run);
   },
-  async submitDaily(player, { isRepeatBoard }) {
-    const run = createSimulatedDailyRun(server.now, { isRepeatBoard });
+  async submitDaily(player, { isRepeatBoard }, now) {
+    const run = createSimulatedDailyRun(now, { isRepeatBoard });
     const isFirstAttempt = !player.playedDates.has(run.dailyDate);
     expect((await player.client.submitRun(run)).status).toBe(isFirstAttempt ? 'verified' : 'rejected');
     player.playedDates.add(run.dailyDate);
@@ -74,41 +83,49 @@ const APPLY_BY_OPERATION_TYPE = {
   },
   async deleteIdentity(player) {
     await expectNoContent(player, '/identity');
-    Object.assign(player, await createModelPlayer());
+    Object.assign(player, await createModelPlayer(player.serverUrl));
   },
 };
 
-async function applyOperations(player, operations) {
+async function applyOperations(player, operations, now) {
   for (const operation of operations) {
-    await APPLY_BY_OPERATION_TYPE[operation.type](player, operation);
+    await APPLY_BY_OPERATION_TYPE[operation.type](player, operation, now);
   }
 }
 
-async function expectModelRankings(players, caller) {
+async function expectModelRankings(players, caller, now) {
   const runs = players.flatMap(({ client, displayName, runs: playerRuns }) =>
     playerRuns.map((run) => ({ ...run, playerId: client.id, displayName })),
   );
-  for (const testId of new Set(['visual', 'overdrive', getDailyChallenge(server.now).test])) {
+  for (const testId of new Set(['visual', 'overdrive', getDailyChallenge(now).test])) {
     for (const period of LEADERBOARD_PERIODS) {
-      const expectedLeaderboard = createExpectedLeaderboard(rankRuns(runs, testId, period, server.now), caller.id);
+      const expectedLeaderboard = createExpectedLeaderboard(rankRuns(runs, testId, period, now), caller.id);
       expect(await caller.getLeaderboard(testId, period)).toMatchObject(expectedLeaderboard);
     }
   }
 }
 
-test.each([1, 2, 3])(
-  'matches an in-memory ranking through interleaved operations and ageing, seed %i',
-  async (seed) => {
-    const players = await Promise.all(createArray(PLAYER_COUNT, createModelPlayer));
+describe.each([1, 2, 3])('with seed %i', (seed) => {
+  const testDatabase = setUpDatabase();
+
+  test('two processes match an in-memory ranking through interleaved operations and ageing', async () => {
+    let now = NOW;
+    const servers = await Promise.all(
+      createArray(PROCESS_COUNT, () => startProcessWithClock({ DATABASE_URL: testDatabase.url }, now)),
+    );
+    const players = await Promise.all(
+      createArray(PLAYER_COUNT, (index) => createModelPlayer(servers[index % PROCESS_COUNT].url)),
+    );
     const rounds = await fc.sample(roundArbitrary, { seed, numRuns: ROUND_COUNT, unbiased: true });
 
     for (const [roundIndex, { elapsedDays, operationsByPlayer }] of rounds.entries()) {
-      server.now = addDays(server.now, elapsedDays);
+      now = addDays(now, elapsedDays);
+      servers.forEach((server) => server.setTime(now));
       await Promise.all([
-        server.runMaintenance(),
-        ...players.map((player, index) => applyOperations(player, operationsByPlayer[index])),
+        runMaintenance(testDatabase.connection.database, now),
+        ...players.map((player, index) => applyOperations(player, operationsByPlayer[index], now)),
       ]);
-      await expectModelRankings(players, players[roundIndex % PLAYER_COUNT].client);
+      await expectModelRankings(players, players[roundIndex % PLAYER_COUNT].client, now);
     }
-  },
-);
+  });
+});
