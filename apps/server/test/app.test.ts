@@ -5,11 +5,11 @@ import { ALLOWED_ORIGIN, setUpServer } from './support/test-server';
 const server = setUpServer();
 
 test('reports readiness', async () => {
-  expect(await server.request('GET', '/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
+  expect(await server.sendRequest('GET', '/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
 });
 
 test('describes every API route in the OpenAPI document', async () => {
-  const { body } = await server.request('GET', '/openapi.json');
+  const { body } = await server.sendRequest('GET', '/openapi.json');
 
   const routes = Object.entries(body.paths).flatMap(([path, operations]) =>
     Object.keys(operations).map((method) => `${method} ${path}`),
@@ -31,17 +31,17 @@ test('describes every API route in the OpenAPI document', async () => {
 });
 
 test('answers an unknown path with the error body', async () => {
-  expect(await server.request('GET', '/unknown')).toMatchObject({ status: 404, body: { code: 'not_found' } });
+  expect(await server.sendRequest('GET', '/unknown')).toMatchObject({ status: 404, body: { code: 'not_found' } });
 });
 
 test('forbids caching a response', async () => {
-  const { headers } = await server.request('POST', '/identity');
+  const { headers } = await server.sendRequest('POST', '/identity');
 
   expect(headers.get('cache-control')).toBe('no-store');
 });
 
 test('exposes Retry-After to an allowed origin', async () => {
-  const { headers } = await server.request('GET', '/me/challenges', undefined, { origin: ALLOWED_ORIGIN });
+  const { headers } = await server.sendRequest('GET', '/me/challenges', undefined, { origin: ALLOWED_ORIGIN });
 
   expect(headers.get('access-control-allow-origin')).toBe(ALLOWED_ORIGIN);
   expect(headers.get('access-control-expose-headers')).toBe('Retry-After');
@@ -50,7 +50,7 @@ test('exposes Retry-After to an allowed origin', async () => {
 test('allows the preflight of a deletion', async () => {
   const preflightHeaders = { origin: ALLOWED_ORIGIN, 'access-control-request-method': 'DELETE' };
 
-  const { headers } = await server.request('OPTIONS', '/me', undefined, preflightHeaders);
+  const { headers } = await server.sendRequest('OPTIONS', '/me', undefined, preflightHeaders);
 
   expect(headers.get('access-control-allow-methods')).toContain('DELETE');
 });
@@ -58,8 +58,8 @@ test('allows the preflight of a deletion', async () => {
 test('logs no token, name or address at the most verbose level', async () => {
   const player = await server.createPlayer('Harshita');
   await player.submitRun(createReactionRun(230));
-  await player.request('PATCH', '/me', { displayName: 'Harshita!' });
-  await player.request('GET', '/unknown');
+  await player.sendRequest('PATCH', '/me', { displayName: 'Harshita!' });
+  await player.sendRequest('GET', '/unknown');
 
   expect(server.logLines.join()).not.toMatch(new RegExp(`${player.token}|Harshita|127\\.0\\.0\\.1`));
 });
@@ -68,7 +68,7 @@ test('answers an unexpected database error with a 500 that reveals no detail', a
   await server.queryRows('ALTER TABLE distributions RENAME TO renamed_distributions');
   onTestFinished(() => server.queryRows('ALTER TABLE renamed_distributions RENAME TO distributions'));
 
-  const response = await server.request('GET', '/distributions');
+  const response = await server.sendRequest('GET', '/distributions');
 
   expect(response.status).toBe(500);
   expect(response.body).toEqual({ code: 'internal_error', message: 'The server failed to process the request' });

@@ -21,7 +21,7 @@ test('stops at start-up with a message that names DATABASE_URL if the database i
 
 test('exits with code 0 on SIGTERM', async () => {
   const server = await startMainProcess({ DATABASE_URL: testDatabase.url });
-  await createApiClient(server.url).request('GET', '/health');
+  await createApiClient(server.url).sendRequest('GET', '/health');
 
   expect(await server.stop('SIGTERM')).toBe(0);
 });
@@ -46,7 +46,7 @@ test('exits with code 0 on SIGTERM during a request on a keep-alive connection',
 test('allows no browser origin', async () => {
   const server = await startMainProcess({ DATABASE_URL: testDatabase.url });
 
-  const response = await createApiClient(server.url, { origin: 'http://localhost:8082' }).request('GET', '/health');
+  const response = await createApiClient(server.url, { origin: 'http://localhost:8082' }).sendRequest('GET', '/health');
 
   expect(response.headers.get('access-control-allow-origin')).toBeNull();
 });

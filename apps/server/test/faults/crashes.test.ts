@@ -34,7 +34,7 @@ async function prepareBurst(serverUrl) {
 
   async function submitUntilVerified(player, run) {
     const client = createAuthenticatedClient(burst.serverUrl, player.token);
-    const response = await client.request('POST', '/submit-run', run).catch(() => ({ status: 'network error' }));
+    const response = await client.sendRequest('POST', '/submit-run', run).catch(() => ({ status: 'network error' }));
     if (response.body?.status !== 'verified') {
       burst.failures.add(response.status);
       await setTimeout(RETRY_DELAY_MS);

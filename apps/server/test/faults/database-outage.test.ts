@@ -17,12 +17,12 @@ test.each(['refuseConnections', 'discardData'])(
 
     proxy[outage]();
     const responses = await Promise.all([
-      player.request('GET', '/health'),
-      player.request('POST', '/identity'),
-      player.request('POST', '/submit-run', run),
-      player.request('GET', '/leaderboards/reaction'),
-      player.request('GET', '/distributions'),
-      player.request('DELETE', '/identity'),
+      player.sendRequest('GET', '/health'),
+      player.sendRequest('POST', '/identity'),
+      player.sendRequest('POST', '/submit-run', run),
+      player.sendRequest('GET', '/leaderboards/reaction'),
+      player.sendRequest('GET', '/distributions'),
+      player.sendRequest('DELETE', '/identity'),
     ]);
     await proxy.restoreConnections();
 

@@ -17,7 +17,7 @@ beforeAll(async () => {
 });
 
 async function sendAsNewPlayer(...parameters) {
-  return (await createPlayer(serverUrl)).request(...parameters);
+  return (await createPlayer(serverUrl)).sendRequest(...parameters);
 }
 
 function expectClientError({ status, body }, expectedStatus) {

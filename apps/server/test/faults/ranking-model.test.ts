@@ -52,7 +52,7 @@ async function createModelPlayer(serverUrl) {
 }
 
 async function expectNoContent(player, path) {
-  expect((await player.client.request('DELETE', path)).status).toBe(204);
+  expect((await player.client.sendRequest('DELETE', path)).status).toBe(204);
 }
 
 const APPLY_BY_OPERATION_TYPE = {
@@ -74,7 +74,7 @@ const APPLY_BY_OPERATION_TYPE = {
     await expectNoContent(player, `/runs/${run?.id ?? crypto.randomUUID()}`);
   },
   async rename(player, { displayName }) {
-    await player.client.request('PATCH', '/me', { displayName });
+    await player.client.sendRequest('PATCH', '/me', { displayName });
     player.displayName = displayName;
   },
   async deleteData(player) {

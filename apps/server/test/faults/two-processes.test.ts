@@ -54,7 +54,9 @@ describe('two processes', () => {
     const servers = await startTwoProcesses(testDatabase, { RATE_LIMIT_IDENTITIES_PER_HOUR: '5' });
     await testDatabase.queryRows('DELETE FROM rate_limits');
 
-    const requests = createArray(12, (index) => createApiClient(servers[index % 2].url).request('POST', '/identity'));
+    const requests = createArray(12, (index) =>
+      createApiClient(servers[index % 2].url).sendRequest('POST', '/identity'),
+    );
 
     const statuses = (await Promise.all(requests)).map((response) => response.status);
     expect(statuses.sort()).toEqual([...Array(5).fill(200), ...Array(7).fill(429)]);
@@ -65,7 +67,7 @@ describe('two processes', () => {
     const { token } = await createPlayer(servers[0].url);
     const clients = servers.map((server) => createAuthenticatedClient(server.url, token));
 
-    const requests = createArray(12, (index) => clients[index % 2].request('GET', '/me/challenges'));
+    const requests = createArray(12, (index) => clients[index % 2].sendRequest('GET', '/me/challenges'));
 
     const statuses = (await Promise.all(requests)).map((response) => response.status);
     expect(statuses.sort()).toEqual([...Array(5).fill(200), ...Array(7).fill(429)]);

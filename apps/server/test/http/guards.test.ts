@@ -16,20 +16,22 @@ const PRIVATE_ROUTES = [
 const UNAUTHORIZED = { status: 401, body: { code: 'unauthorized' } };
 
 test.each(PRIVATE_ROUTES)('%s %s answers 401 without a token', async (method, path) => {
-  expect(await server.request(method, path)).toMatchObject(UNAUTHORIZED);
+  expect(await server.sendRequest(method, path)).toMatchObject(UNAUTHORIZED);
 });
 
 test.each([...PRIVATE_ROUTES, ['GET', '/leaderboards/reaction'], ['GET', '/challenges/23456789']])(
   '%s %s answers 401 for an unknown token',
   async (method, path) => {
-    expect(await createAuthenticatedClient(server.url, 'unknown').request(method, path)).toMatchObject(UNAUTHORIZED);
+    expect(await createAuthenticatedClient(server.url, 'unknown').sendRequest(method, path)).toMatchObject(
+      UNAUTHORIZED,
+    );
   },
 );
 
 test('does not accept an identity id as a token', async () => {
   const player = await server.createPlayer();
 
-  const response = await createAuthenticatedClient(server.url, player.id).request('GET', '/me/challenges');
+  const response = await createAuthenticatedClient(server.url, player.id).sendRequest('GET', '/me/challenges');
 
   expect(response).toMatchObject(UNAUTHORIZED);
 });

@@ -12,7 +12,7 @@ const server = setUpServer({
 async function listStatuses(client, method, path, requestCount) {
   const statuses = [];
   while (statuses.length < requestCount) {
-    statuses.push((await client.request(method, path)).status);
+    statuses.push((await client.sendRequest(method, path)).status);
   }
   return statuses;
 }
@@ -31,7 +31,7 @@ test('answers 429 with the seconds until the window ends in Retry-After', async 
   const player = await server.createPlayer();
   await listStatuses(player, 'GET', '/me/challenges', 3);
 
-  const { body, headers } = await player.request('GET', '/me/challenges');
+  const { body, headers } = await player.sendRequest('GET', '/me/challenges');
 
   expect(body.code).toBe('rate_limited');
   expect(headers.get('retry-after')).toMatch(/^([1-9]|[1-5]\d|60)$/);
@@ -41,7 +41,7 @@ test('counts two identities at one address separately', async () => {
   const [limitedPlayer, otherPlayer] = [await server.createPlayer(), await server.createPlayer()];
   await listStatuses(limitedPlayer, 'GET', '/me/challenges', 4);
 
-  expect((await otherPlayer.request('GET', '/me/challenges')).status).toBe(200);
+  expect((await otherPlayer.sendRequest('GET', '/me/challenges')).status).toBe(200);
 });
 
 test('accepts requests again after the window', async () => {
@@ -50,7 +50,7 @@ test('accepts requests again after the window', async () => {
 
   await server.queryRows('UPDATE rate_limits SET expire = expire - 60000');
 
-  expect((await player.request('GET', '/me/challenges')).status).toBe(200);
+  expect((await player.sendRequest('GET', '/me/challenges')).status).toBe(200);
 });
 
 test('limits the identities that one address creates', async () => {
@@ -77,18 +77,18 @@ test.each([
 ])('behind a trusted proxy, handles %s', async (_description, limitedAddress, address, expectedStatus) => {
   await listStatuses(createForwardedClient(limitedAddress), 'POST', '/identity', 2);
 
-  expect((await createForwardedClient(address).request('POST', '/identity')).status).toBe(expectedStatus);
+  expect((await createForwardedClient(address).sendRequest('POST', '/identity')).status).toBe(expectedStatus);
 });
 
 test('stores no address', async () => {
-  await createForwardedClient('203.0.113.7').request('POST', '/identity');
+  await createForwardedClient('203.0.113.7').sendRequest('POST', '/identity');
 
   expect(await dumpTables(server.testDatabase)).not.toContain('203.0.113.7');
 });
 
 test('the scheduled job deletes only expired counters', async () => {
-  await server.request('GET', '/distributions');
-  await server.request('POST', '/identity');
+  await server.sendRequest('GET', '/distributions');
+  await server.sendRequest('POST', '/identity');
   await server.queryRows('UPDATE rate_limits SET expire = expire - 120000');
 
   await server.runMaintenance();

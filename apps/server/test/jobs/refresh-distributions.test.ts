@@ -8,11 +8,11 @@ const server = setUpServer();
 
 async function getRefreshedDistribution(testId) {
   await server.runMaintenance();
-  return (await server.request('GET', '/distributions')).body.find((distribution) => distribution.test === testId);
+  return (await server.sendRequest('GET', '/distributions')).body.find((distribution) => distribution.test === testId);
 }
 
 test('serves six empty distributions without a token before any run', async () => {
-  const { body } = await server.request('GET', '/distributions');
+  const { body } = await server.sendRequest('GET', '/distributions');
 
   expect(body).toMatchObject(TEST_IDS.map((testId) => ({ test: testId, buckets: [] })));
 });
@@ -56,7 +56,7 @@ test('removes a deleted score at the next refresh', async () => {
   const [player] = await server.createPlayersWithRuns([createReactionRun(230)]);
   await server.runMaintenance();
 
-  await player.request('DELETE', '/me');
+  await player.sendRequest('DELETE', '/me');
 
   expect((await getRefreshedDistribution('reaction')).buckets).toEqual([]);
 });
@@ -67,10 +67,10 @@ test('blocks no read or write while its locks are held', async () => {
   const responses = await server.testDatabase.connection.database.transaction().execute(async (transaction) => {
     await refreshDistributions(transaction, NOW);
     return [
-      await player.request('GET', '/distributions'),
-      await player.request('POST', '/submit-run', createReactionRun(200)),
-      await player.request('GET', '/leaderboards/reaction'),
-      await player.request('DELETE', '/identity'),
+      await player.sendRequest('GET', '/distributions'),
+      await player.sendRequest('POST', '/submit-run', createReactionRun(200)),
+      await player.sendRequest('GET', '/leaderboards/reaction'),
+      await player.sendRequest('DELETE', '/identity'),
     ];
   });
 

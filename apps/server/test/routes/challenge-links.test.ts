@@ -6,7 +6,7 @@ const FINGERPRINT = Array(32).fill('AB').join(':');
 
 async function openChallengePage(server) {
   const challenge = await (await server.createPlayer('Harshita')).sendChallenge(createReactionRun(1987));
-  return { challenge, page: await server.request('GET', `/c/${challenge.id}`) };
+  return { challenge, page: await server.sendRequest('GET', `/c/${challenge.id}`) };
 }
 
 describe('with no link configuration', () => {
@@ -47,7 +47,7 @@ describe('with no link configuration', () => {
     const { challenge } = await openChallengePage(server);
     await server.queryRows('UPDATE identities SET display_name = $1', ['"><b>']);
 
-    const page = await server.request('GET', `/c/${challenge.id}`);
+    const page = await server.sendRequest('GET', `/c/${challenge.id}`);
 
     expect(page.text).toContain('&quot;&gt;&lt;b&gt;');
     expect(page.text).not.toContain('<b>');
@@ -57,22 +57,22 @@ describe('with no link configuration', () => {
     const { challenge } = await openChallengePage(server);
     server.now = addDays(NOW, 31);
 
-    const page = await server.request('GET', `/c/${challenge.id}`);
+    const page = await server.sendRequest('GET', `/c/${challenge.id}`);
 
     expect(page).toMatchObject({ status: 404, text: expect.stringContaining('This challenge can’t be opened') });
-    expect(page.text).toBe((await server.request('GET', '/c/malformed-id')).text);
+    expect(page.text).toBe((await server.sendRequest('GET', '/c/malformed-id')).text);
   });
 
   test("the page's font is served", async () => {
     const { page } = await openChallengePage(server);
 
-    const font = await server.request('GET', /url\((.+?)\)/.exec(page.text)[1]);
+    const font = await server.sendRequest('GET', /url\((.+?)\)/.exec(page.text)[1]);
 
     expect(font.text).toMatch(/^wOF2/);
   });
 
   test.each(['apple-app-site-association', 'assetlinks.json'])('%s does not exist', async (name) => {
-    expect((await server.request('GET', `/.well-known/${name}`)).status).toBe(404);
+    expect((await server.sendRequest('GET', `/.well-known/${name}`)).status).toBe(404);
   });
 });
 
@@ -93,7 +93,7 @@ describe('with app identifiers and store addresses', () => {
   });
 
   test('apple-app-site-association claims the challenge paths', async () => {
-    const { body } = await server.request('GET', '/.well-known/apple-app-site-association');
+    const { body } = await server.sendRequest('GET', '/.well-known/apple-app-site-association');
 
     expect(body).toEqual({
       applinks: { details: [{ appIDs: ['ABCDE12345.com.example.benchmark'], components: [{ '/': '/c/*' }] }] },
@@ -101,7 +101,7 @@ describe('with app identifiers and store addresses', () => {
   });
 
   test('assetlinks.json names the package and its certificate', async () => {
-    const { body } = await server.request('GET', '/.well-known/assetlinks.json');
+    const { body } = await server.sendRequest('GET', '/.well-known/assetlinks.json');
 
     expect(body).toEqual([
       {

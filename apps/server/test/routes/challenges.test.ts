@@ -44,7 +44,7 @@ test('returns a link that opens when the earlier one has expired', async () => {
 
   const challenge = await sender.sendChallenge(run);
 
-  expect((await server.request('GET', `/challenges/${challenge.id}`)).status).toBe(200);
+  expect((await server.sendRequest('GET', `/challenges/${challenge.id}`)).status).toBe(200);
 });
 
 test('keeps the results of an expired challenge when its run is shared again', async () => {
@@ -55,7 +55,10 @@ test('keeps the results of an expired challenge when its run is shared again', a
 
   await sender.sendChallenge(run);
 
-  expect((await sender.request('GET', '/me/challenges')).body).toMatchObject([{ resultCount: 0 }, { resultCount: 1 }]);
+  expect((await sender.sendRequest('GET', '/me/challenges')).body).toMatchObject([
+    { resultCount: 0 },
+    { resultCount: 1 },
+  ]);
 });
 
 test('refuses to create a challenge from a rejected run', async () => {
@@ -69,13 +72,13 @@ test("refuses to create a challenge from another identity's run", async () => {
   await server.createPlayersWithRuns([run]);
   const otherPlayer = await server.createPlayer();
 
-  expect(await otherPlayer.request('POST', '/create-challenge', { runId: run.id })).toMatchObject(NOT_FOUND);
+  expect(await otherPlayer.sendRequest('POST', '/create-challenge', { runId: run.id })).toMatchObject(NOT_FOUND);
 });
 
 test('serves a challenge without a token, by its id in lower case', async () => {
   const challenge = await (await server.createPlayer()).sendChallenge(createReactionRun(230));
 
-  const { body } = await server.request('GET', `/challenges/${challenge.id.toLowerCase()}`);
+  const { body } = await server.sendRequest('GET', `/challenges/${challenge.id.toLowerCase()}`);
 
   expect(body).toEqual({ ...challenge, isOwn: false });
 });
@@ -84,9 +87,9 @@ test("serves the sender's current name", async () => {
   const sender = await server.createPlayer('Harshita');
   const challenge = await sender.sendChallenge(createReactionRun(230));
 
-  await sender.request('PATCH', '/me', { displayName: 'Hancock' });
+  await sender.sendRequest('PATCH', '/me', { displayName: 'Hancock' });
 
-  expect((await server.request('GET', `/challenges/${challenge.id}`)).body.creatorName).toBe('Hancock');
+  expect((await server.sendRequest('GET', `/challenges/${challenge.id}`)).body.creatorName).toBe('Hancock');
 });
 
 test.each([
@@ -97,11 +100,11 @@ test.each([
 
   server.now = new Date(serverTime);
 
-  expect((await server.request('GET', `/challenges/${challenge.id}`)).status).toBe(expectedStatus);
+  expect((await server.sendRequest('GET', `/challenges/${challenge.id}`)).status).toBe(expectedStatus);
 });
 
 test.each(['23456789', 'short', 'OOOOOOOO'])('answers 404 for the unknown or malformed id %s', async (id) => {
-  expect(await server.request('GET', `/challenges/${id}`)).toMatchObject(NOT_FOUND);
+  expect(await server.sendRequest('GET', `/challenges/${id}`)).toMatchObject(NOT_FOUND);
 });
 
 test.each([
@@ -113,9 +116,9 @@ test.each([
   const run = createReactionRun(230);
   const challenge = await sender.sendChallenge(run);
 
-  await sender.request('DELETE', getPath(run));
+  await sender.sendRequest('DELETE', getPath(run));
 
-  expect(await server.request('GET', `/challenges/${challenge.id}`)).toMatchObject(NOT_FOUND);
+  expect(await server.sendRequest('GET', `/challenges/${challenge.id}`)).toMatchObject(NOT_FOUND);
 });
 
 test("lists only the caller's challenges, newest first", async () => {
@@ -125,7 +128,7 @@ test("lists only the caller's challenges, newest first", async () => {
   server.now = addDays(NOW, 1);
   await sender.sendChallenge(createReactionRun(220));
 
-  const { body } = await sender.request('GET', '/me/challenges');
+  const { body } = await sender.sendRequest('GET', '/me/challenges');
 
   expect(body).toMatchObject([
     { creatorScore: 220, resultCount: 0, results: [] },
@@ -141,7 +144,7 @@ test('lists the newest 50 results of a challenge and counts all of them', async 
     await server.createPlayersWithRuns([createChallengeRun(challenge, 200 + index)]);
   }
 
-  const [{ resultCount, results }] = (await sender.request('GET', '/me/challenges')).body;
+  const [{ resultCount, results }] = (await sender.sendRequest('GET', '/me/challenges')).body;
 
   expect(resultCount).toBe(52);
   expect(results.map((result) => result.score)).toEqual(createArray(50, (index) => 251 - index));

@@ -13,7 +13,7 @@ test('single-run deletion: the run leaves Rankings and the next best run is rank
   const [player] = await server.createPlayersWithRuns([bestRun, createReactionRun(220)]);
   await player.submitRun(createReactionRun(250));
 
-  await player.request('DELETE', `/runs/${bestRun.id}`);
+  await player.sendRequest('DELETE', `/runs/${bestRun.id}`);
 
   expect(await player.getLeaderboard('reaction')).toMatchObject({
     entries: [{ score: 220 }, { score: 250 }],
@@ -25,34 +25,34 @@ test('single-run deletion: the run leaves Rankings and the next best run is rank
 test('answers a repeated deletion with 204', async () => {
   const run = createReactionRun(200);
   const [player] = await server.createPlayersWithRuns([run]);
-  await player.request('DELETE', `/runs/${run.id}`);
+  await player.sendRequest('DELETE', `/runs/${run.id}`);
 
-  expect((await player.request('DELETE', `/runs/${run.id}`)).status).toBe(204);
+  expect((await player.sendRequest('DELETE', `/runs/${run.id}`)).status).toBe(204);
 });
 
 test('answers the resubmission of a deleted run with 410', async () => {
   const run = createReactionRun(200);
   const [player] = await server.createPlayersWithRuns([run]);
 
-  await player.request('DELETE', `/runs/${run.id}`);
+  await player.sendRequest('DELETE', `/runs/${run.id}`);
 
-  expect(await player.request('POST', '/submit-run', run)).toMatchObject(GONE);
+  expect(await player.sendRequest('POST', '/submit-run', run)).toMatchObject(GONE);
 });
 
 test('answers a submission that arrives after its deletion with 410', async () => {
   const player = await server.createPlayer();
   const run = createReactionRun(200);
 
-  await player.request('DELETE', `/runs/${run.id}`);
+  await player.sendRequest('DELETE', `/runs/${run.id}`);
 
-  expect(await player.request('POST', '/submit-run', run)).toMatchObject(GONE);
+  expect(await player.sendRequest('POST', '/submit-run', run)).toMatchObject(GONE);
 });
 
 test('stores no run whose deletion races its submission', async () => {
   const player = await server.createPlayer();
   const runs = createArray(20, (index) => createReactionRun(200 + index));
 
-  await Promise.all(runs.flatMap((run) => [player.submitRun(run), player.request('DELETE', `/runs/${run.id}`)]));
+  await Promise.all(runs.flatMap((run) => [player.submitRun(run), player.sendRequest('DELETE', `/runs/${run.id}`)]));
 
   expect(await server.queryRows('SELECT id FROM runs')).toEqual([]);
   expect((await player.getLeaderboard('reaction')).entries).toEqual([]);
@@ -62,7 +62,7 @@ test("does not delete another identity's run", async () => {
   const run = createReactionRun(200);
   const [owner] = await server.createPlayersWithRuns([run]);
 
-  await (await server.createPlayer()).request('DELETE', `/runs/${run.id}`);
+  await (await server.createPlayer()).sendRequest('DELETE', `/runs/${run.id}`);
 
   expect(await server.queryRows('SELECT identity_id FROM runs')).toEqual([{ identity_id: owner.id }]);
 });
@@ -71,7 +71,7 @@ test("does not let one identity's tombstone block another's submission", async (
   const [owner, otherPlayer] = [await server.createPlayer(), await server.createPlayer()];
   const run = createReactionRun(200);
 
-  await otherPlayer.request('DELETE', `/runs/${run.id}`);
+  await otherPlayer.sendRequest('DELETE', `/runs/${run.id}`);
 
   expect((await owner.submitRun(run)).status).toBe('verified');
 });
@@ -83,7 +83,7 @@ test.each(['/me', '/identity'])('DELETE %s removes the player from every test', 
     await otherPlayer.submitRun(createSimulatedRun(testId));
   }
 
-  await player.request('DELETE', path);
+  await player.sendRequest('DELETE', path);
 
   const leaderboards = await Promise.all(TEST_IDS.map((testId) => otherPlayer.getLeaderboard(testId)));
   expect(leaderboards).toMatchObject(
@@ -94,16 +94,19 @@ test.each(['/me', '/identity'])('DELETE %s removes the player from every test', 
 test('refuses the token of a deleted identity', async () => {
   const player = await server.createPlayer();
 
-  await player.request('DELETE', '/identity');
+  await player.sendRequest('DELETE', '/identity');
 
-  expect(await player.request('DELETE', '/identity')).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
+  expect(await player.sendRequest('DELETE', '/identity')).toMatchObject({
+    status: 401,
+    body: { code: 'unauthorized' },
+  });
 });
 
 test('stores no run that races the deletion of its identity', async () => {
   const player = await server.createPlayer();
-  const submitRuns = () => createArray(10, () => player.request('POST', '/submit-run', createReactionRun(200)));
+  const submitRuns = () => createArray(10, () => player.sendRequest('POST', '/submit-run', createReactionRun(200)));
 
-  const responses = await Promise.all([...submitRuns(), player.request('DELETE', '/identity'), ...submitRuns()]);
+  const responses = await Promise.all([...submitRuns(), player.sendRequest('DELETE', '/identity'), ...submitRuns()]);
 
   expect(responses.filter(({ status }) => ![200, 204, 401].includes(status))).toEqual([]);
   expect(await server.queryRows('SELECT id FROM runs UNION SELECT run_id FROM leaderboard_entries')).toEqual([]);
@@ -117,15 +120,15 @@ test('delete everything: no table holds the identity id, the name, the token or 
   const runs = [sentRun, deletedRun, rejectedRun, createDailyRun(7), createChallengeRun(receivedChallenge, 230)];
   await Promise.all(runs.map((run) => player.submitRun(run)));
   await friend.submitRun(createChallengeRun(await player.sendChallenge(sentRun), 250));
-  await player.request('DELETE', `/runs/${deletedRun.id}`);
+  await player.sendRequest('DELETE', `/runs/${deletedRun.id}`);
   const [{ hash }] = await server.queryRows(`SELECT encode(token_hash, 'hex') AS hash FROM identities WHERE id = $1`, [
     player.id,
   ]);
   const values = [player.id, 'Scunthorpe', hash, ...runs.map((run) => run.id)];
   const dumpBefore = await dumpTables(server.testDatabase);
 
-  await player.request('DELETE', '/me');
-  await player.request('DELETE', '/identity');
+  await player.sendRequest('DELETE', '/me');
+  await player.sendRequest('DELETE', '/identity');
 
   const dumpAfter = await dumpTables(server.testDatabase);
   expect(values.filter((value) => dumpBefore.includes(value))).toEqual(values);

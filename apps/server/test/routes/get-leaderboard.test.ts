@@ -36,7 +36,7 @@ test('lists a verified run in the next read', async () => {
 test('serves a caller without a token and no own entry', async () => {
   await server.createPlayersWithRuns([createReactionRun(230)]);
 
-  const { body } = await server.request('GET', '/leaderboards/reaction');
+  const { body } = await server.sendRequest('GET', '/leaderboards/reaction');
 
   expect(body).toMatchObject({ entries: [{ score: 230, isOwn: false }], ownEntry: null, playerCount: 1 });
 });
@@ -130,7 +130,7 @@ test.each([
 test('shows a new name in the next read', async () => {
   const [player] = await server.createPlayersWithRuns([createReactionRun(230)]);
 
-  await player.request('PATCH', '/me', { displayName: 'Hancock' });
+  await player.sendRequest('PATCH', '/me', { displayName: 'Hancock' });
 
   expect((await player.getLeaderboard('reaction')).entries[0].displayName).toBe('Hancock');
 });

@@ -5,7 +5,7 @@ import { setUpServer } from '../support/test-server';
 const server = setUpServer();
 
 test('creates an identity with a default name and a 256-bit token', async () => {
-  const { body } = await server.request('POST', '/identity');
+  const { body } = await server.sendRequest('POST', '/identity');
 
   expect(body).toEqual({
     id: expect.any(String),
@@ -28,7 +28,7 @@ test('stores the token in no table', async () => {
 test('returns the identity with its normalised name', async () => {
   const player = await server.createPlayer();
 
-  const { body } = await player.request('PATCH', '/me', { displayName: '  Jose\u0301   Ｍ ' });
+  const { body } = await player.sendRequest('PATCH', '/me', { displayName: '  Jose\u0301   Ｍ ' });
 
   expect(body).toEqual({ id: player.id, displayName: 'José M', createdAt: '2027-01-14T12:00:00.000Z' });
 });
@@ -36,7 +36,7 @@ test('returns the identity with its normalised name', async () => {
 test('gives a default name for a blank one', async () => {
   const player = await server.createPlayer('Harshita');
 
-  const { body } = await player.request('PATCH', '/me', { displayName: '  ' });
+  const { body } = await player.sendRequest('PATCH', '/me', { displayName: '  ' });
 
   expect(body.displayName).toMatch(/^Player\d{4}$/);
 });
@@ -45,7 +45,7 @@ test('allows a name that another identity has', async () => {
   await server.createPlayer('Harshita');
   const player = await server.createPlayer();
 
-  expect((await player.request('PATCH', '/me', { displayName: 'Harshita' })).status).toBe(200);
+  expect((await player.sendRequest('PATCH', '/me', { displayName: 'Harshita' })).status).toBe(200);
 });
 
 test.each(['Harshita', 'Dickson', 'Cummings', 'Scunthorpe', 'Hancock', 'José', '李明', 'प्रिया'])(
@@ -53,14 +53,14 @@ test.each(['Harshita', 'Dickson', 'Cummings', 'Scunthorpe', 'Hancock', 'José', 
   async (displayName) => {
     const player = await server.createPlayer();
 
-    expect((await player.request('PATCH', '/me', { displayName })).body.displayName).toBe(displayName);
+    expect((await player.sendRequest('PATCH', '/me', { displayName })).body.displayName).toBe(displayName);
   },
 );
 
 test.each(['f_u_c_k', 'sh1t', 'A', 'A'.repeat(21), '<b>bold</b>', '__'])('refuses the name %s', async (displayName) => {
   const player = await server.createPlayer();
 
-  const response = await player.request('PATCH', '/me', { displayName });
+  const response = await player.sendRequest('PATCH', '/me', { displayName });
 
   expect(response).toMatchObject({ status: 400, body: { code: 'invalid_display_name' } });
 });

@@ -90,7 +90,7 @@ test("answers 409 for another identity's run id and keeps that run", async () =>
   const [owner] = await server.createPlayersWithRuns([run]);
   const otherPlayer = await server.createPlayer();
 
-  const response = await otherPlayer.request('POST', '/submit-run', createReactionRun(150, { id: run.id }));
+  const response = await otherPlayer.sendRequest('POST', '/submit-run', createReactionRun(150, { id: run.id }));
 
   expect(response).toMatchObject({ status: 409, body: { code: 'run_id_conflict' } });
   expect((await owner.getLeaderboard('reaction')).entries).toMatchObject([{ score: 230, isOwn: true }]);

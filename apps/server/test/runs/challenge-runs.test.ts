@@ -9,7 +9,7 @@ async function arrangeChallenge() {
   const [sender, friend] = [await server.createPlayer(), await server.createPlayer('Dickson')];
   const senderRun = createReactionRun(230);
   const challenge = await sender.sendChallenge(senderRun);
-  const listResults = async () => (await sender.request('GET', '/me/challenges')).body[0].results;
+  const listResults = async () => (await sender.sendRequest('GET', '/me/challenges')).body[0].results;
   return { sender, friend, senderRun, challenge, listResults };
 }
 
@@ -81,7 +81,7 @@ test('verifies a challenge run from a device clock in 2099', async () => {
 
 test('verifies a run by replay alone if its challenge was deleted', async () => {
   const { sender, friend, senderRun, challenge } = await arrangeChallenge();
-  await sender.request('DELETE', `/runs/${senderRun.id}`);
+  await sender.sendRequest('DELETE', `/runs/${senderRun.id}`);
 
   expect((await friend.submitRun(createChallengeRun(challenge, 200))).status).toBe('verified');
 });
@@ -91,7 +91,7 @@ test("keeps the friend's run when the sender deletes the identity", async () => 
   const run = createChallengeRun(challenge, 200);
   await friend.submitRun(run);
 
-  await sender.request('DELETE', '/identity');
+  await sender.sendRequest('DELETE', '/identity');
 
   expect(await server.queryRows('SELECT id FROM runs')).toEqual([{ id: run.id }]);
 });
@@ -105,7 +105,7 @@ test.each([
   const run = createChallengeRun(challenge, 200);
   await friend.submitRun(run);
 
-  await friend.request('DELETE', getPath(run));
+  await friend.sendRequest('DELETE', getPath(run));
 
   expect(await listResults()).toEqual([]);
 });
@@ -115,10 +115,10 @@ test("serves no events and no other player's identity id", async () => {
   await friend.submitRun(createChallengeRun(challenge, 200));
 
   const responses = await Promise.all([
-    friend.request('GET', '/leaderboards/reaction'),
-    friend.request('GET', `/challenges/${challenge.id}`),
-    friend.request('GET', `/c/${challenge.id}`),
-    sender.request('GET', '/me/challenges'),
+    friend.sendRequest('GET', '/leaderboards/reaction'),
+    friend.sendRequest('GET', `/challenges/${challenge.id}`),
+    friend.sendRequest('GET', `/c/${challenge.id}`),
+    sender.sendRequest('GET', '/me/challenges'),
   ]);
 
   expect(responses.map((response) => response.status)).toEqual([200, 200, 200, 200]);

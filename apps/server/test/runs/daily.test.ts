@@ -72,7 +72,7 @@ test('keeps the attempt available after the deletion of a rejected entry', async
   const rejectedRun = createDailyRun(7, { score: 8 });
   const [player] = await server.createPlayersWithRuns([rejectedRun]);
 
-  await player.request('DELETE', `/runs/${rejectedRun.id}`);
+  await player.sendRequest('DELETE', `/runs/${rejectedRun.id}`);
 
   expect((await player.submitRun(createDailyRun(6))).status).toBe('verified');
 });
@@ -84,7 +84,7 @@ test.each([
   const run = createDailyRun(7);
   const [player] = await server.createPlayersWithRuns([run]);
 
-  await player.request('DELETE', getPath(run));
+  await player.sendRequest('DELETE', getPath(run));
 
   expect((await player.submitRun(createDailyRun(9))).rejectReason).toBe('daily already played');
   expect(await player.listScores('visual', 'daily')).toEqual([]);

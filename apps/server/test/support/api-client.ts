@@ -1,6 +1,6 @@
 /** Calls a server over HTTP. A string `body` is sent as it is, and any other as JSON. */
 export function createApiClient(url: string, defaultHeaders: Record<string, string> = {}) {
-  async function request(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
+  async function sendRequest(method: string, path: string, body?: unknown, headers: Record<string, string> = {}) {
     const response = await fetch(`${url}${path}`, {
       method,
       headers: { ...(body === undefined ? {} : { 'content-type': 'application/json' }), ...defaultHeaders, ...headers },
@@ -12,7 +12,7 @@ export function createApiClient(url: string, defaultHeaders: Record<string, stri
   }
 
   async function getLeaderboard(test: string, period = 'all-time') {
-    return (await request('GET', `/leaderboards/${test}?period=${period}`)).body;
+    return (await sendRequest('GET', `/leaderboards/${test}?period=${period}`)).body;
   }
 
   async function listScores(test: string, period = 'all-time') {
@@ -20,16 +20,16 @@ export function createApiClient(url: string, defaultHeaders: Record<string, stri
   }
 
   async function submitRun(run: object) {
-    return (await request('POST', '/submit-run', run)).body;
+    return (await sendRequest('POST', '/submit-run', run)).body;
   }
 
   /** Submits `run` and creates a challenge from it. */
   async function sendChallenge(run: { id: string }) {
     await submitRun(run);
-    return (await request('POST', '/create-challenge', { runId: run.id })).body;
+    return (await sendRequest('POST', '/create-challenge', { runId: run.id })).body;
   }
 
-  return { request, getLeaderboard, listScores, submitRun, sendChallenge };
+  return { sendRequest, getLeaderboard, listScores, submitRun, sendChallenge };
 }
 
 export function createAuthenticatedClient(url: string, token: string) {
@@ -37,10 +37,10 @@ export function createAuthenticatedClient(url: string, token: string) {
 }
 
 export async function createPlayer(url: string, displayName?: string) {
-  const { id, token } = (await createApiClient(url).request('POST', '/identity')).body;
+  const { id, token } = (await createApiClient(url).sendRequest('POST', '/identity')).body;
   const client = createAuthenticatedClient(url, token);
   if (displayName !== undefined) {
-    await client.request('PATCH', '/me', { displayName });
+    await client.sendRequest('PATCH', '/me', { displayName });
   }
   return { id, token, ...client };
 }

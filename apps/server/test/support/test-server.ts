@@ -21,7 +21,7 @@ export function setUpServer(environment = {}) {
     logLines: [],
     testDatabase,
     queryRows: testDatabase.queryRows,
-    request: (...parameters) => createApiClient(server.url).request(...parameters),
+    sendRequest: (...parameters) => createApiClient(server.url).sendRequest(...parameters),
     createPlayer: (displayName?: string) => createPlayer(server.url, displayName),
     runMaintenance: () => runMaintenance(testDatabase.connection.database, server.now),
 
